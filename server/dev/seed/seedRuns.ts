@@ -1,0 +1,88 @@
+import {and, eq, inArray} from 'drizzle-orm';
+import {clamp} from 'es-toolkit';
+import type {Dependencies} from '../../src/dependencies.ts';
+import {bookingEvents, bookings} from '../../src/features/bookings/tables.ts';
+import {drivers} from '../../src/features/drivers/tables.ts';
+import {vehicles} from '../../src/features/vehicles/tables.ts';
+import {
+  addDays,
+  toBusinessDate,
+  toBusinessTime,
+  toInstant,
+  toMinuteOfDay,
+} from '../../src/lib/businessTime.ts';
+import {DEMO_ADDRESSES} from '../demoAddresses.ts';
+import {getDemoAddress} from '../demoMap.ts';
+import {planRuns, type Run} from './planRuns.ts';
+import {updateBookingRows} from './updateBookingRows.ts';
+
+const USUAL_START_MINUTE = 7 * 60 + 30;
+const ELAPSED_MINUTES_TODAY = 180;
+/** Left for the dispatcher to assign or plan. */
+const PENDING_COUNT_TODAY = 12;
+const FREE_VEHICLE_COUNT_TODAY = 3;
+
+/** Today's runs start a few hours before `now`, so that the demo shows a working day at any hour. */
+function getStartMinuteToday(now: Date): number {
+  const startMinute = toMinuteOfDay(toBusinessTime(now)) - ELAPSED_MINUTES_TODAY;
+  return clamp(Math.floor(startMinute / 30) * 30, 0, 19 * 60);
+}
+
+/** Assigns the pending bookings among `bookingIds` to drivers, and returns their runs. */
+export async function seedRuns(
+  {database, clock}: Dependencies,
+  date: string,
+  bookingIds: string[],
+): Promise<Run[]> {
+  const pendingBookings = await database
+    .select()
+    .from(bookings)
+    .where(
+      and(
+        inArray(bookings.id, bookingIds),
+        eq(bookings.status, 'pending'),
+        eq(bookings.deliveryDate, date),
+      ),
+    )
+    .orderBy(bookings.ref);
+  const crews = await database
+    .select({driverId: drivers.id, driverName: drivers.name, vehicleId: vehicles.id})
+    .from(vehicles)
+    .innerJoin(drivers, eq(drivers.id, vehicles.driverId))
+    .orderBy(vehicles.rego);
+  const depot = getDemoAddress(DEMO_ADDRESSES.depot);
+
+  const runs =
+    date === toBusinessDate(clock.now())
+      ? planRuns(
+          pendingBookings.slice(PENDING_COUNT_TODAY),
+          crews.slice(0, -FREE_VEHICLE_COUNT_TODAY),
+          depot,
+          getStartMinuteToday(clock.now()),
+        )
+      : planRuns(pendingBookings, crews, depot, USUAL_START_MINUTE);
+
+  const assignedAt = toInstant(addDays(date, -1), '16:20');
+  const assignments = runs.flatMap(run => run.bookings.map(booking => ({booking, ...run})));
+  if (assignments.length > 0) {
+    await updateBookingRows(
+      database,
+      assignments.map(({booking, driverId, vehicleId}) => ({
+        ...booking,
+        status: 'assigned',
+        driverId,
+        vehicleId,
+      })),
+    );
+    await database.insert(bookingEvents).values(
+      assignments.map(({booking, driverId, driverName}) => ({
+        bookingId: booking.id,
+        at: booking.createdAt > assignedAt ? booking.createdAt : assignedAt,
+        actorId: booking.createdBy,
+        type: 'assigned' as const,
+        detail: {driverId, driverName},
+      })),
+    );
+  }
+  return runs;
+}

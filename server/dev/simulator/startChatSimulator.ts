@@ -1,0 +1,6 @@
+import type {StopFunction} from '../../src/features/Feature.ts';
+import type {RunningServer} from '../../src/startServer.ts';
+
+export function startChatSimulator(_server: RunningServer): Promise<StopFunction> {
+  return Promise.resolve(() => {});
+}

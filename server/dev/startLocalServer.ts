@@ -1,0 +1,18 @@
+import type {Adapters} from '../src/dependencies.ts';
+import {compileProxyTrust} from '../src/http/transportPolicy.ts';
+import {startServer, type RunningServer} from '../src/startServer.ts';
+
+/** Starts the real server on loopback, over plain HTTP. Port 0 selects a free port. */
+export function startLocalServer(
+  databaseUrl: string,
+  adapters: Adapters,
+  port = 0,
+): Promise<RunningServer> {
+  return startServer({
+    databaseUrl,
+    host: '127.0.0.1',
+    port,
+    transportPolicy: {requiresHttps: false, isTrustedProxy: compileProxyTrust(false)},
+    adapters,
+  });
+}

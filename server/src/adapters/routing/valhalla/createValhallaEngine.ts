@@ -1,0 +1,132 @@
+import type {Coordinates} from '../../../lib/geo.ts';
+import {createProcessPool} from '../../../lib/processPool.ts';
+import {RoutingError, type RoutingEngine, type RoutingPriority} from '../RoutingEngine.ts';
+import {
+  MAX_ROAD_DISTANCE_METRES,
+  toCosting,
+  toLeg,
+  toLocation,
+  type ValhallaAction,
+  type ValhallaResponses,
+} from './valhallaProtocol.ts';
+import type {ValhallaTask} from './valhallaWorker.ts';
+
+const PROCESS_COUNTS: Record<RoutingPriority, number> = {interactive: 2, background: 1};
+const TIMEOUTS_MS: Record<ValhallaAction, number> = {
+  route: 15_000,
+  locate: 15_000,
+  traceRoute: 30_000,
+  matrix: 120_000,
+};
+const TRACE_BREAKAGE_DISTANCE_METRES = 5000;
+/** Valhalla's messages for locations that cannot be joined by road. The addon reports no error code. */
+const UNROUTABLE_MESSAGE =
+  /No suitable edges|No path could be found|unconnected regions|exceeds the max distance|failed to find|failed to snap|Cannot reach|No data found/i;
+
+function isUnroutable(error: unknown): boolean {
+  return error instanceof RoutingError && error.code === 'no_road_path';
+}
+
+export function createValhallaEngine(
+  tilesDirectory: string,
+  priority: RoutingPriority,
+): RoutingEngine {
+  const pool = createProcessPool({
+    parentUrl: import.meta.url,
+    workerName: 'valhallaWorker',
+    maxProcessCount: PROCESS_COUNTS[priority],
+  });
+
+  async function runAction<Action extends ValhallaAction>(
+    action: Action,
+    request: object,
+  ): Promise<ValhallaResponses[Action]> {
+    const task: ValhallaTask = {tilesDirectory, priority, action, request};
+    try {
+      return (await pool
+        .exec('runTask', [task])
+        .timeout(TIMEOUTS_MS[action])) as ValhallaResponses[Action];
+    } catch (cause) {
+      if (cause instanceof Error && UNROUTABLE_MESSAGE.test(cause.message)) {
+        throw new RoutingError('no_road_path', 'No road joins the locations', {cause});
+      }
+      throw new RoutingError('routing_unavailable', `The routing engine failed on ${action}`, {
+        cause,
+      });
+    }
+  }
+
+  /** Rethrows `error`, as `no_road_nearby` if one of `points` is off the road network. */
+  async function diagnoseFailure(error: unknown, points: Coordinates[]): Promise<never> {
+    if (!isUnroutable(error)) {
+      throw error;
+    }
+    const locations = await runAction('locate', {
+      costing: 'auto',
+      locations: points.map(toLocation),
+    });
+    const point = points.find((_point, index) => !locations[index]?.edges?.length);
+    if (!point) {
+      throw error;
+    }
+    throw new RoutingError(
+      'no_road_nearby',
+      `No road within ${MAX_ROAD_DISTANCE_METRES} m of ${point.lat}, ${point.lng}`,
+      {point},
+    );
+  }
+
+  return {
+    async getLeg(from, to, options) {
+      const request = {
+        ...toCosting(options),
+        locations: [from, to].map(toLocation),
+        directions_type: 'none',
+      };
+      const {trip} = await runAction('route', request).catch((error: unknown) =>
+        diagnoseFailure(error, [from, to]),
+      );
+      return toLeg(trip);
+    },
+
+    async getMatrix(sources, targets, options) {
+      const request = {
+        ...toCosting(options),
+        sources: sources.map(toLocation),
+        targets: targets.map(toLocation),
+      };
+      const response = await runAction('matrix', request).catch((error: unknown) =>
+        diagnoseFailure(error, [...sources, ...targets]),
+      );
+      return response.sources_to_targets.map(row =>
+        row.map(({distance, time}) =>
+          distance === null || time === null
+            ? null
+            : {distanceMetres: Math.round(distance * 1000), durationSeconds: time},
+        ),
+      );
+    },
+
+    async matchTrace(points) {
+      try {
+        const {trip, alternates = []} = await runAction('traceRoute', {
+          costing: 'auto',
+          shape: points.map(({lat, lng}) => ({lat, lon: lng})),
+          shape_match: 'map_snap',
+          directions_type: 'none',
+          trace_options: {breakage_distance: TRACE_BREAKAGE_DISTANCE_METRES},
+        });
+        return [trip, ...alternates.map(alternate => alternate.trip)].map(toLeg);
+      } catch (error) {
+        if (isUnroutable(error)) {
+          return [];
+        }
+        throw error;
+      }
+    },
+
+    async close() {
+      await pool.terminate(true);
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import {defineErrors} from '../../http/ApiError.ts';
+
+export const authErrors = defineErrors({invalid_credentials: 401, account_disabled: 403});

@@ -1,0 +1,6 @@
+import type {Feature} from '../Feature.ts';
+
+export const biometricsFeature: Feature = {
+  name: 'biometrics',
+  operations: [],
+};

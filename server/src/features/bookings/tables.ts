@@ -1,0 +1,139 @@
+import {sql} from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgSequence,
+  pgTable,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {instantColumn, recordColumns, timeColumn} from '../../db/columns.ts';
+import type {Address} from '../../http/schemas.ts';
+import {customers} from '../customers/tables.ts';
+import {drivers} from '../drivers/tables.ts';
+import {staffUsers} from '../staff/tables.ts';
+import {vehicles} from '../vehicles/tables.ts';
+import type {BookingEventDetail} from './eventSchemas.ts';
+import {
+  BOOKING_KINDS,
+  BOOKING_STATUSES,
+  FAILED_REASONS,
+  JOB_TYPES,
+  PAYMENT_TYPES,
+  type JobItem,
+} from './fieldSchemas.ts';
+
+export const bookingKind = pgEnum('booking_kind', BOOKING_KINDS);
+export const bookingStatus = pgEnum('booking_status', BOOKING_STATUSES);
+export const jobType = pgEnum('job_type', JOB_TYPES);
+export const paymentType = pgEnum('payment_type', PAYMENT_TYPES);
+export const failedReason = pgEnum('failed_reason', FAILED_REASONS);
+export const bookingEventType = pgEnum('booking_event_type', [
+  'created',
+  'edited',
+  'assigned',
+  'unassigned',
+  'status',
+  'rescheduled',
+  'sms',
+]);
+export const bookingRefSequence = pgSequence('booking_ref_sequence', {startWith: 10_001});
+
+export const bookings = pgTable(
+  'bookings',
+  {
+    ...recordColumns,
+    ref: text()
+      .notNull()
+      .unique()
+      .default(sql`'RB-' || nextval('booking_ref_sequence')`),
+    kind: bookingKind().notNull(),
+    customerId: uuid()
+      .notNull()
+      .references(() => customers.id),
+    pickupAddress: jsonb().$type<Address>().notNull(),
+    dropoffAddress: jsonb().$type<Address>().notNull(),
+    useWarehouse: boolean().notNull().default(false),
+    distanceKm: doublePrecision(),
+    jobType: jobType().notNull(),
+    items: jsonb().$type<JobItem[]>().notNull(),
+    totalVolumeM3: doublePrecision('total_volume_m3')
+      .notNull()
+      .generatedAlwaysAs(sql`sum_item_property(items, 'volumeM3')`),
+    totalWeightKg: doublePrecision()
+      .notNull()
+      .generatedAlwaysAs(sql`sum_item_property(items, 'weightKg')`),
+    shippingLabel: boolean().notNull().default(false),
+    paymentType: paymentType().notNull(),
+    codAmount: integer(),
+    amount: integer().notNull(),
+    status: bookingStatus().notNull().default('pending'),
+    failedReason: failedReason(),
+    failedNote: text(),
+    driverId: uuid().references(() => drivers.id),
+    vehicleId: uuid().references(() => vehicles.id),
+    deliveryDate: date().notNull(),
+    windowStart: timeColumn().notNull(),
+    windowEnd: timeColumn().notNull(),
+    deliveredAt: instantColumn(),
+    feedbackRating: smallint(),
+    notes: text(),
+    contactName: text(),
+    contactPhone: text(),
+    createdBy: uuid().references(() => staffUsers.id),
+  },
+  table => [
+    index('bookings_day_index').on(table.deliveryDate, table.windowStart, table.id),
+    index('bookings_customer_index').on(table.customerId, table.deliveryDate),
+    index('bookings_driver_index').on(table.driverId, table.deliveryDate),
+    index('bookings_vehicle_index').on(table.vehicleId, table.deliveryDate),
+    check(
+      'bookings_window',
+      sql`${table.windowEnd} - ${table.windowStart} >= interval '30 minutes'`,
+    ),
+    check('bookings_amounts', sql`${table.amount} >= 0 and ${table.codAmount} >= 0`),
+    check(
+      'bookings_cod_amount',
+      sql`${table.paymentType} <> 'cod' or ${table.codAmount} is not null`,
+    ),
+    check(
+      'bookings_failed_reason',
+      sql`${table.status} <> 'failed' or ${table.failedReason} is not null`,
+    ),
+    check(
+      'bookings_delivered_at',
+      sql`${table.status} <> 'delivered' or ${table.deliveredAt} is not null`,
+    ),
+    check(
+      'bookings_driver',
+      sql`${table.status} not in ('assigned', 'in_transit') or ${table.driverId} is not null`,
+    ),
+    check('bookings_feedback_rating', sql`${table.feedbackRating} between 1 and 5`),
+  ],
+);
+
+export type BookingRow = typeof bookings.$inferSelect;
+
+export const bookingEvents = pgTable(
+  'booking_events',
+  {
+    id: bigint({mode: 'number'}).primaryKey().generatedAlwaysAsIdentity(),
+    bookingId: uuid()
+      .notNull()
+      .references(() => bookings.id, {onDelete: 'cascade'}),
+    at: instantColumn().notNull(),
+    /** A staff member or a driver. Null for another system. */
+    actorId: uuid(),
+    type: bookingEventType().notNull(),
+    detail: jsonb().$type<BookingEventDetail>().notNull().default({}),
+  },
+  table => [index('booking_events_booking_index').on(table.bookingId)],
+);

@@ -1,0 +1,6 @@
+import type {Feature} from '../Feature.ts';
+
+export const customerApiFeature: Feature = {
+  name: 'customer-api',
+  operations: [],
+};

@@ -1,0 +1,27 @@
+import {sql} from 'drizzle-orm';
+import {boolean, check, index, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {recordColumns} from '../../db/columns.ts';
+import {rateCards} from '../rate-cards/tables.ts';
+
+export const customers = pgTable(
+  'customers',
+  {
+    ...recordColumns,
+    name: text().notNull(),
+    phone: text().notNull(),
+    email: text(),
+    isBusiness: boolean().notNull().default(false),
+    rateCardId: uuid().references(() => rateCards.id),
+  },
+  table => [
+    check(
+      'customers_business_rate_card',
+      sql`not ${table.isBusiness} or ${table.rateCardId} is not null`,
+    ),
+    index('customers_name_search_index').using(
+      'gin',
+      sql`normalize_search_text(${table.name}) gin_trgm_ops`,
+    ),
+    index('customers_phone_search_index').using('gin', table.phone.op('gin_trgm_ops')),
+  ],
+);

@@ -1,0 +1,6 @@
+import type {Feature} from '../Feature.ts';
+
+export const driverApiFeature: Feature = {
+  name: 'driver-api',
+  operations: [],
+};

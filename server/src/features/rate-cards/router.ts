@@ -1,0 +1,6 @@
+import type {Feature} from '../Feature.ts';
+
+export const rateCardsFeature: Feature = {
+  name: 'rate-cards',
+  operations: [],
+};
