@@ -1,0 +1,3 @@
+import type {AttachmentFiles} from '@/shared/services/AttachmentFiles';
+
+export const attachmentFiles: AttachmentFiles = {};

@@ -1,0 +1,3 @@
+import type {Biometrics} from '@/shared/services/Biometrics';
+
+export const biometrics: Biometrics = {};

@@ -1,0 +1,5 @@
+import type {PushGateway} from '@/shared/services/PushGateway';
+
+export function createPushGateway(): PushGateway {
+  return {};
+}

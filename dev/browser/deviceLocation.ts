@@ -1,0 +1,3 @@
+import type {DeviceLocation} from '@/shared/services/DeviceLocation';
+
+export const deviceLocation: DeviceLocation = {};

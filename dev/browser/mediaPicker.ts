@@ -1,0 +1,3 @@
+import type {MediaPicker} from '@/shared/services/MediaPicker';
+
+export const mediaPicker: MediaPicker = {};

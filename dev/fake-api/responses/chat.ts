@@ -1,0 +1,3 @@
+import type {CannedResponses} from '../createFakeApi';
+
+export const chatResponses: CannedResponses = {};

@@ -1,0 +1,5 @@
+import type {AttachmentFiles} from '@/shared/services/AttachmentFiles';
+
+export function createFakeAttachmentFiles(): AttachmentFiles {
+  return {};
+}

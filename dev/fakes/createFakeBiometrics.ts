@@ -1,0 +1,5 @@
+import type {Biometrics} from '@/shared/services/Biometrics';
+
+export function createFakeBiometrics(): Biometrics {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {DeviceLocation} from '@/shared/services/DeviceLocation';
+
+export function createFakeDeviceLocation(): DeviceLocation {
+  return {};
+}

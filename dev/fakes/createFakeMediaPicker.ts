@@ -1,0 +1,5 @@
+import type {MediaPicker} from '@/shared/services/MediaPicker';
+
+export function createFakeMediaPicker(): MediaPicker {
+  return {};
+}

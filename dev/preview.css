@@ -1,0 +1,48 @@
+body {
+  background: #d5dde1;
+}
+
+#root {
+  position: relative;
+  overflow: clip;
+}
+
+/* A phone has no focus ring on its fields, no scrollbar gutter and no text selection by drag. */
+* {
+  scrollbar-width: none;
+  user-select: none;
+}
+
+input,
+textarea {
+  outline: none;
+  user-select: text;
+}
+
+/* A list with no height mounts every row, so a covered screen keeps its size. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+@media (prefers-color-scheme: dark) {
+  body {
+    background: #05090b;
+  }
+}
+
+@media (min-width: 600px) {
+  body {
+    display: flex;
+    align-items: center;
+    justify-content: center;
+  }
+
+  #root {
+    flex: none !important;
+    width: 390px;
+    height: min(844px, 100vh - 32px) !important;
+    border-radius: 28px;
+    box-shadow: 0 24px 64px rgb(10 61 74 / 30%);
+  }
+}

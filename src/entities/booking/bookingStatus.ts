@@ -1,0 +1,11 @@
+import type {BookingStatus} from '@/shared/api/generated/api.schemas';
+import type {Tone} from '@/shared/theme/palettes';
+
+export const STATUS_TONES: Record<BookingStatus, Tone> = {
+  pending: 'warning',
+  assigned: 'information',
+  in_transit: 'transit',
+  delivered: 'success',
+  failed: 'danger',
+  cancelled: 'neutral',
+};

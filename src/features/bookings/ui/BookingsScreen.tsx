@@ -1,0 +1,12 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Screen} from '@/shared/ui/layout/Screen';
+
+export function BookingsScreen(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Screen leading="menu" title={t('navigation.Bookings')}>
+      {null}
+    </Screen>
+  );
+}

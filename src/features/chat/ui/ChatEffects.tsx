@@ -1,0 +1,3 @@
+export function ChatEffects(): null {
+  return null;
+}

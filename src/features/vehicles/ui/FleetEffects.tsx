@@ -1,0 +1,3 @@
+export function FleetEffects(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export const bookingForm = {} as const;
+
+export const bookingFormErrors = {} as const;

@@ -1,0 +1,3 @@
+export const bookings = {} as const;
+
+export const bookingErrors = {} as const;

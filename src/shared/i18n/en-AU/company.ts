@@ -1,0 +1,3 @@
+export const company = {} as const;
+
+export const companyErrors = {email_in_use: 'Another account uses this email'} as const;

@@ -1,0 +1,3 @@
+export const customers = {} as const;
+
+export const customerErrors = {} as const;

@@ -1,0 +1,3 @@
+export const dayPlan = {} as const;
+
+export const dayPlanErrors = {} as const;

@@ -1,0 +1,3 @@
+export const dispatch = {} as const;
+
+export const dispatchErrors = {} as const;

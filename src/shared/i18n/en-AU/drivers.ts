@@ -1,0 +1,3 @@
+export const drivers = {} as const;
+
+export const driverErrors = {} as const;

@@ -1,0 +1,3 @@
+export const routes = {} as const;
+
+export const routeErrors = {} as const;

@@ -1,0 +1,3 @@
+export const sms = {} as const;
+
+export const smsErrors = {} as const;

@@ -1,0 +1,3 @@
+export const vehicles = {} as const;
+
+export const vehicleErrors = {} as const;

@@ -1,0 +1,5 @@
+export type ChatParams = {
+  Thread:
+    | {conversationId: string}
+    | {participantType: 'driver' | 'staff' | 'customer'; participantId: string};
+};

@@ -1,0 +1,5 @@
+export type CustomerParams = {
+  Customers: undefined;
+  CustomerProfile: {customerId: string};
+  RateCards: undefined;
+};

@@ -1,0 +1,4 @@
+export type DayPlanParams = {
+  DayPlan: {date: string};
+  AddToRoute: {bookingId: string};
+};

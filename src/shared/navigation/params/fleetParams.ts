@@ -1,0 +1,6 @@
+export type FleetParams = {
+  VehicleDetail: {vehicleId: string};
+  VehicleForm: {vehicleId?: string} | undefined;
+  FleetMap: undefined;
+  NeedsAttention: undefined;
+};

@@ -1,0 +1,4 @@
+export type ReportParams = {
+  Calendar: undefined;
+  Reports: undefined;
+};

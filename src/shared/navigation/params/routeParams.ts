@@ -1,0 +1,5 @@
+export type RoutesTabParams = {date?: string} | undefined;
+
+export type RouteParams = {
+  RouteEditor: {routeId: string};
+};

@@ -1,0 +1,5 @@
+export interface PdfViewProps {
+  uri: string;
+  accessibilityLabel: string;
+  onError: () => void;
+}

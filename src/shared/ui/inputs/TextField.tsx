@@ -1,0 +1,104 @@
+import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
+import type {LucideIcon} from 'lucide-react-native';
+import {
+  useContext,
+  useState,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {TextInput, View, type TextInputInstance, type TextInputProps} from 'react-native';
+import {MAX_FONT_SCALE, textVariants} from '@/shared/theme/typography';
+import {createThemedStyles, useActiveColorScheme, useColors} from '@/shared/theme/useTheme';
+import {AppText} from '../AppText';
+import {IsInSheetContext} from '../sheets/IsInSheetContext';
+import {FieldFrame, type FieldFrameProps} from './FieldFrame';
+import {useFieldStyles} from './useFieldStyles';
+
+type InputProps = TextInputProps & {ref?: Ref<TextInputInstance>};
+
+export interface TextFieldProps extends FieldFrameProps, Omit<InputProps, 'style'> {
+  icon?: LucideIcon;
+  /** A unit before the text, such as $. */
+  prefix?: string;
+  /** A unit after the text, such as kg. */
+  suffix?: string;
+  /** An IconButton at the right. */
+  trailing?: ReactNode;
+  isCompact?: boolean;
+  /** Marks the box when the error is shown elsewhere. */
+  isInvalid?: boolean;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  style,
+  icon: Icon,
+  prefix,
+  suffix,
+  trailing,
+  isCompact,
+  isInvalid = Boolean(error),
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const fieldStyles = useFieldStyles();
+  const colors = useColors();
+  const colorScheme = useActiveColorScheme();
+  const [isFocused, setIsFocused] = useState(false);
+  // A sheet follows the keyboard only for its own input component.
+  const Input = (
+    useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput
+  ) as ComponentType<InputProps>;
+
+  return (
+    <FieldFrame label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
+      <View
+        style={[
+          fieldStyles.box,
+          isCompact && fieldStyles.compact,
+          isFocused && fieldStyles.focused,
+          isInvalid && fieldStyles.invalid,
+        ]}>
+        {Icon && <Icon size={20} color={colors.textSecondary} />}
+        {prefix ? <AppText color="textSecondary">{prefix}</AppText> : null}
+        <Input
+          aria-label={label}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          keyboardAppearance={colorScheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          {...inputProps}
+          onFocus={event => {
+            setIsFocused(true);
+            inputProps.onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            inputProps.onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
+        />
+        {suffix ? <AppText color="textSecondary">{suffix}</AppText> : null}
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  input: {
+    ...textVariants.input,
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    padding: 0,
+    color: colors.textPrimary,
+  },
+  multiline: {minHeight: 96, paddingVertical: 14, textAlignVertical: 'top'},
+  trailing: {marginRight: -10, marginVertical: -1},
+}));
