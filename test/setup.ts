@@ -1,7 +1,7 @@
 import '@shopify/flash-list/jestSetup';
 import {timeoutManager} from '@tanstack/react-query';
 import {configure} from '@testing-library/react-native';
-import {setUpTests} from 'react-native-reanimated';
+import {configureReanimatedLogger, ReanimatedLogLevel, setUpTests} from 'react-native-reanimated';
 
 // Each replacement below is the library's own Jest set-up, apart from expo-font, which has none.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -16,6 +16,8 @@ jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet
 jest.mock('expo-font', () => ({useFonts: () => [true, null]}));
 
 setUpTests();
+// The bottom sheet passes dependency arrays, which Reanimated warns about for every hook.
+configureReanimatedLogger({level: ReanimatedLogLevel.error});
 configure({asyncUtilTimeout: 15_000});
 
 // The query cache's garbage collection timers would keep Jest running.

@@ -1,4 +1,4 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import {PortalProvider} from '@gorhom/portal';
 import {NavigationContainer} from '@react-navigation/native';
 import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {useEffect, useState, type ReactElement} from 'react';
@@ -37,14 +37,14 @@ export function SignedInApp({session}: {session: Session}): ReactElement {
     <CurrentUserContext value={session.user}>
       <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
         <NavigationContainer theme={navigationTheme} documentTitle={{enabled: false}}>
-          <BottomSheetModalProvider>
+          <PortalProvider>
             <AppStack />
             <ConfirmationHost />
             <SessionEffects token={session.token} />
             <FleetEffects />
             <ChatEffects />
             <NotificationEffects />
-          </BottomSheetModalProvider>
+          </PortalProvider>
           <ToastHost />
         </NavigationContainer>
       </PersistQueryClientProvider>

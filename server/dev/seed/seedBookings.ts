@@ -56,15 +56,13 @@ export async function seedBookings(
   sources: BookingSources,
 ): Promise<string[]> {
   const rows = await transaction.insert(bookings).values(buildBookings(date, sources)).returning();
-  await transaction
-    .insert(bookingEvents)
-    .values(
-      rows.map(row => ({
-        bookingId: row.id,
-        at: row.createdAt,
-        actorId: row.createdBy,
-        type: 'created' as const,
-      })),
-    );
+  await transaction.insert(bookingEvents).values(
+    rows.map(row => ({
+      bookingId: row.id,
+      at: row.createdAt,
+      actorId: row.createdBy,
+      type: 'created' as const,
+    })),
+  );
   return rows.map(row => row.id);
 }

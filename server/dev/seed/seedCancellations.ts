@@ -12,14 +12,12 @@ export async function seedCancellations(
     .where(inArray(bookings.id, bookingIds))
     .returning();
   for (const {id, createdAt, createdBy} of rows) {
-    await transaction
-      .insert(bookingEvents)
-      .values({
-        bookingId: id,
-        at: createdAt,
-        actorId: createdBy,
-        type: 'status',
-        detail: {status: 'cancelled'},
-      });
+    await transaction.insert(bookingEvents).values({
+      bookingId: id,
+      at: createdAt,
+      actorId: createdBy,
+      type: 'status',
+      detail: {status: 'cancelled'},
+    });
   }
 }

@@ -70,13 +70,11 @@ export async function seedCompany({database, encryptionKey}: Dependencies): Prom
   const passwordHash = await hashPassword(TEST_PASSWORD);
 
   await database.transaction(async transaction => {
-    await transaction
-      .insert(company)
-      .values({
-        name: 'Harbour City Couriers',
-        phone: '+61255501234',
-        depotAddress: getDemoAddress(DEMO_ADDRESSES.depot),
-      });
+    await transaction.insert(company).values({
+      name: 'Harbour City Couriers',
+      phone: '+61255501234',
+      depotAddress: getDemoAddress(DEMO_ADDRESSES.depot),
+    });
     await transaction
       .insert(staffUsers)
       .values(Object.values(TEST_LOGINS).map(login => ({...login, passwordHash})));
@@ -104,15 +102,13 @@ export async function seedCompany({database, encryptionKey}: Dependencies): Prom
       .insert(drivers)
       .values(DRIVER_NAMES.map(name => buildDriver(name, random, encryptionKey)))
       .returning();
-    await transaction
-      .insert(vehicles)
-      .values(
-        REGOS.map((rego, index) => ({
-          rego,
-          ...random.pickItem(VEHICLE_SIZES),
-          schedule: SCHEDULE,
-          driverId: driverRows[index]?.id,
-        })),
-      );
+    await transaction.insert(vehicles).values(
+      REGOS.map((rego, index) => ({
+        rego,
+        ...random.pickItem(VEHICLE_SIZES),
+        schedule: SCHEDULE,
+        driverId: driverRows[index]?.id,
+      })),
+    );
   });
 }

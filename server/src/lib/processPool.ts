@@ -2,6 +2,8 @@ import path from 'node:path';
 import {fileURLToPath} from 'node:url';
 import workerpool, {type Pool} from 'workerpool';
 
+const TERMINATION_TIMEOUT_MS = 1500;
+
 interface ProcessPoolOptions {
   /** `import.meta.url` of the calling module. */
   parentUrl: string;
@@ -22,4 +24,9 @@ export function createProcessPool({
     maxWorkers: maxProcessCount,
     forkOpts: {execArgv: extension === '.ts' ? ['--import', 'tsx'] : []},
   });
+}
+
+/** The timeout covers a child that has already exited, whose exit the pool would wait for forever. */
+export async function closeProcessPool(pool: Pool): Promise<void> {
+  await Promise.allSettled([pool.terminate(true, TERMINATION_TIMEOUT_MS)]);
 }

@@ -7,7 +7,6 @@ import {GoogleMapMarker} from './GoogleMapMarker';
 import {toLatLng} from './toLatLng';
 
 const INITIAL_SPAN_DEGREES = 0.2;
-const MAX_ZOOM_LEVEL = 18;
 
 export function GoogleMapView({
   ref,

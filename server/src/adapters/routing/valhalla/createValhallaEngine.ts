@@ -1,5 +1,5 @@
 import type {Coordinates} from '../../../lib/geo.ts';
-import {createProcessPool} from '../../../lib/processPool.ts';
+import {closeProcessPool, createProcessPool} from '../../../lib/processPool.ts';
 import {RoutingError, type RoutingEngine, type RoutingPriority} from '../RoutingEngine.ts';
 import {
   MAX_ROAD_DISTANCE_METRES,
@@ -125,8 +125,6 @@ export function createValhallaEngine(
       }
     },
 
-    async close() {
-      await pool.terminate(true);
-    },
+    close: () => closeProcessPool(pool),
   };
 }
