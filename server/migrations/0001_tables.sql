@@ -153,9 +153,11 @@ CREATE TABLE "routes" (
 	"driver_id" uuid,
 	"jockey_id" uuid,
 	"vehicle_id" uuid,
+	"depot_address" jsonb,
 	"distance_km" double precision DEFAULT 0 NOT NULL,
 	"polyline" text DEFAULT '' NOT NULL,
-	"total_amount" integer DEFAULT 0 NOT NULL,
+	"is_path_estimated" boolean DEFAULT false NOT NULL,
+	"total_amount" bigint DEFAULT 0 NOT NULL,
 	"avoid_tolls" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "routes_jockey" CHECK ("routes"."jockey_id" <> "routes"."driver_id")
 );
@@ -179,6 +181,27 @@ CREATE TABLE "position_pings" (
 	"lng" double precision NOT NULL,
 	"speed_kmh" real,
 	CONSTRAINT "position_pings_vehicle_id_at_pk" PRIMARY KEY("vehicle_id","at")
+);
+--> statement-breakpoint
+CREATE TABLE "road_legs" (
+	"from_key" text NOT NULL,
+	"to_key" text NOT NULL,
+	"avoid_tolls" boolean NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"distance_metres" integer NOT NULL,
+	"duration_seconds" integer NOT NULL,
+	"polyline" text NOT NULL,
+	CONSTRAINT "road_legs_from_key_avoid_tolls_to_key_pk" PRIMARY KEY("from_key","avoid_tolls","to_key")
+);
+--> statement-breakpoint
+CREATE TABLE "travel_times" (
+	"from_key" text NOT NULL,
+	"to_key" text NOT NULL,
+	"avoid_tolls" boolean NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"distance_metres" integer,
+	"duration_seconds" integer,
+	CONSTRAINT "travel_times_from_key_avoid_tolls_to_key_pk" PRIMARY KEY("from_key","avoid_tolls","to_key")
 );
 --> statement-breakpoint
 CREATE TABLE "vehicle_states" (
@@ -233,4 +256,6 @@ CREATE INDEX "route_stops_route_index" ON "route_stops" USING btree ("route_id",
 CREATE INDEX "routes_date_index" ON "routes" USING btree ("date");--> statement-breakpoint
 CREATE INDEX "routes_driver_index" ON "routes" USING btree ("driver_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "staff_users_email_unique" ON "staff_users" USING btree (lower("email"));--> statement-breakpoint
+CREATE INDEX "road_legs_expiry_index" ON "road_legs" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "travel_times_expiry_index" ON "travel_times" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "vehicles_rego_unique" ON "vehicles" USING btree ("rego") WHERE "vehicles"."active";

@@ -1,5 +1,6 @@
 import {sql} from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   check,
   date,
@@ -30,9 +31,13 @@ export const routes = pgTable(
     driverId: uuid().references(() => drivers.id),
     jockeyId: uuid().references(() => drivers.id),
     vehicleId: uuid().references(() => vehicles.id),
+    /** Where the path starts. A past route keeps it when the depot moves. */
+    depotAddress: jsonb().$type<Address>(),
     distanceKm: doublePrecision().notNull().default(0),
     polyline: text().notNull().default(''),
-    totalAmount: integer().notNull().default(0),
+    /** True while a leg is a straight line because it could not be routed. */
+    isPathEstimated: boolean().notNull().default(false),
+    totalAmount: bigint({mode: 'number'}).notNull().default(0),
     avoidTolls: boolean().notNull().default(false),
   },
   table => [

@@ -1,0 +1,20 @@
+import type {TravelCost} from '../../adapters/routing/RoutingEngine.ts';
+import {toInstant} from '../../lib/businessTime.ts';
+import {calculateEtas} from './etas.ts';
+import {getServiceMinutes, type PlannedStop, type RoutePlan} from './routePlan.ts';
+
+interface ScheduledStop extends PlannedStop {
+  travelSeconds: number;
+  eta: Date | null;
+}
+
+/** Adds the road time and planned ETA to each stop. `legs` holds the leg into each stop. */
+export function scheduleStops(plan: RoutePlan, legs: TravelCost[]): ScheduledStop[] {
+  const stops = plan.stops.map((stop, index) => ({
+    ...stop,
+    travelSeconds: Math.round(legs[index]?.durationSeconds ?? 0),
+    serviceMinutes: getServiceMinutes(stop),
+  }));
+  const etas = calculateEtas(plan.date, toInstant(plan.date, plan.startTime), stops);
+  return stops.map((stop, index) => ({...stop, eta: etas[index] ?? null}));
+}

@@ -1,0 +1,66 @@
+import {inArray} from 'drizzle-orm';
+import {difference, isEqual, sumBy} from 'es-toolkit';
+import type {Transaction} from '../../db/database.ts';
+import {applyBookingChanges} from './applyBookingChanges.ts';
+import {loadRoutes} from './loadRoutes.ts';
+import {recomputeRoute, type RouteDependencies} from './recomputeRoute.ts';
+import {limitRoutingTime} from './routeLegs.ts';
+import {getStopBookings, type RoutePlan} from './routePlan.ts';
+import {routeStops} from './tables.ts';
+
+interface SyncResult {
+  /** The bookings that are no longer on a route. */
+  removedBookingIds: string[];
+}
+
+async function updateRoutesOfBookings(
+  transaction: Transaction,
+  dependencies: RouteDependencies,
+  bookingIds: string[],
+  updatePlan: (plan: RoutePlan) => RoutePlan,
+): Promise<SyncResult> {
+  const rows = await transaction
+    .selectDistinct({routeId: routeStops.routeId})
+    .from(routeStops)
+    .where(inArray(routeStops.bookingId, bookingIds));
+  const routeIds = rows.map(row => row.routeId);
+  const routingEngine = limitRoutingTime(dependencies.routingEngine);
+  const removedBookingIds: string[] = [];
+
+  for (const route of await loadRoutes(transaction, routeIds)) {
+    const plan = updatePlan(route);
+    const keptBookings = getStopBookings(plan.stops);
+    const totalAmount = sumBy(keptBookings, booking => booking.amount);
+    // An unaffected route keeps its updatedAt, so a completed stop is no conflict for an open editor.
+    if (!isEqual(plan, route) || totalAmount !== route.totalAmount) {
+      await recomputeRoute(transaction, {...dependencies, routingEngine}, plan);
+    }
+    const removedBookings = difference(getStopBookings(route.stops), keptBookings);
+    removedBookingIds.push(...removedBookings.map(booking => booking.id));
+  }
+  return {removedBookingIds};
+}
+
+/** Updates the routes of `bookingIds` after a change to those bookings, under the assignment lock. */
+export function syncRoutesWithBookings(
+  transaction: Transaction,
+  dependencies: RouteDependencies,
+  bookingIds: string[],
+  {isAssignment = false}: {isAssignment?: boolean} = {},
+): Promise<SyncResult> {
+  return updateRoutesOfBookings(transaction, dependencies, bookingIds, plan =>
+    applyBookingChanges(plan, {bookingIds: new Set(bookingIds), isAssignment}),
+  );
+}
+
+/** Removes the stops of `bookingIds` before those bookings are deleted, under the assignment lock. */
+export function removeBookingsFromRoutes(
+  transaction: Transaction,
+  dependencies: RouteDependencies,
+  bookingIds: string[],
+): Promise<SyncResult> {
+  return updateRoutesOfBookings(transaction, dependencies, bookingIds, plan => ({
+    ...plan,
+    stops: plan.stops.filter(({booking}) => !booking || !bookingIds.includes(booking.id)),
+  }));
+}

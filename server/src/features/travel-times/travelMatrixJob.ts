@@ -1,0 +1,75 @@
+import {hash} from 'node:crypto';
+import {sql} from 'drizzle-orm';
+import {fromDrizzle, type PgBoss} from 'pg-boss';
+import {RoutingError, type RoutingOptions} from '../../adapters/routing/RoutingEngine.ts';
+import type {Queryable} from '../../db/database.ts';
+import type {Dependencies} from '../../dependencies.ts';
+import type {Coordinates} from '../../lib/geo.ts';
+import type {StopFunction} from '../Feature.ts';
+import {getTravelMatrix} from './getTravelMatrix.ts';
+import {toPointKey} from './pointKey.ts';
+
+const QUEUE_NAME = 'travel-matrix';
+
+interface TravelMatrixJob extends RoutingOptions {
+  points: Coordinates[];
+}
+
+/**
+ * Queues the computation of the missing cells between `points`, unless the same job is already
+ * waiting. A higher `priority` runs first.
+ */
+export async function enqueueTravelMatrix(
+  database: Queryable,
+  jobQueue: PgBoss,
+  points: Coordinates[],
+  {avoidTolls, priority = 0}: RoutingOptions & {priority?: number},
+): Promise<void> {
+  const job: TravelMatrixJob = {points: points.map(({lat, lng}) => ({lat, lng})), avoidTolls};
+  await jobQueue.send(QUEUE_NAME, job, {
+    priority,
+    singletonKey: hash('sha256', JSON.stringify([avoidTolls, points.map(toPointKey).sort()])),
+    db: fromDrizzle(database, sql),
+  });
+}
+
+async function runJob(
+  {database, backgroundRoutingEngine, clock, logger}: Dependencies,
+  {points, avoidTolls}: TravelMatrixJob,
+  signal: AbortSignal,
+): Promise<void> {
+  try {
+    await getTravelMatrix({database, routingEngine: backgroundRoutingEngine, clock}, points, {
+      avoidTolls,
+      signal,
+    });
+  } catch (error) {
+    const isPermanent = error instanceof RoutingError && error.code !== 'routing_unavailable';
+    if (!isPermanent) {
+      throw error;
+    }
+    logger.info({code: error.code}, 'Travel matrix skipped: a point is unreachable');
+  }
+}
+
+export async function startTravelMatrixWorker(dependencies: Dependencies): Promise<StopFunction> {
+  const {jobQueue} = dependencies;
+  const shutdown = new AbortController();
+  await jobQueue.createQueue(QUEUE_NAME, {
+    policy: 'short',
+    retryLimit: 3,
+    retryDelay: 30,
+    retryBackoff: true,
+    deleteAfterSeconds: 3600,
+  });
+  await jobQueue.work<TravelMatrixJob>(
+    QUEUE_NAME,
+    {batchSize: 4, burstWhenBatchFull: true, pollingIntervalSeconds: 1},
+    async jobs => {
+      for (const job of jobs) {
+        await runJob(dependencies, job.data, shutdown.signal);
+      }
+    },
+  );
+  return () => shutdown.abort();
+}
