@@ -204,6 +204,12 @@ CREATE TABLE "travel_times" (
 	CONSTRAINT "travel_times_from_key_avoid_tolls_to_key_pk" PRIMARY KEY("from_key","avoid_tolls","to_key")
 );
 --> statement-breakpoint
+CREATE TABLE "vehicle_ratings" (
+	"vehicle_id" uuid PRIMARY KEY NOT NULL,
+	"rating_sum" integer NOT NULL,
+	"rating_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "vehicle_states" (
 	"vehicle_id" uuid PRIMARY KEY NOT NULL,
 	"last_ping_at" timestamp (3) with time zone NOT NULL,
@@ -242,6 +248,7 @@ ALTER TABLE "routes" ADD CONSTRAINT "routes_driver_id_drivers_id_fk" FOREIGN KEY
 ALTER TABLE "routes" ADD CONSTRAINT "routes_jockey_id_drivers_id_fk" FOREIGN KEY ("jockey_id") REFERENCES "public"."drivers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routes" ADD CONSTRAINT "routes_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "position_pings" ADD CONSTRAINT "position_pings_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vehicle_ratings" ADD CONSTRAINT "vehicle_ratings_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicle_states" ADD CONSTRAINT "vehicle_states_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_driver_id_drivers_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."drivers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_tokens_subject_index" ON "access_tokens" USING btree ("subject_id");--> statement-breakpoint

@@ -61,3 +61,12 @@ export const vehicleStates = pgTable('vehicle_states', {
   speedKmh: real(),
   batteryPct: smallint(),
 });
+
+/** Feedback totals, kept by triggers on `bookings` so that reading a rating scans no booking. */
+export const vehicleRatings = pgTable('vehicle_ratings', {
+  vehicleId: uuid()
+    .primaryKey()
+    .references(() => vehicles.id),
+  ratingSum: integer().notNull(),
+  ratingCount: integer().notNull(),
+});
