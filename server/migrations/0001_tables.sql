@@ -117,6 +117,29 @@ CREATE TABLE "drivers" (
 	"active" boolean DEFAULT true NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "street_numbers" (
+	"street_id" integer NOT NULL,
+	"label" text NOT NULL,
+	"first_number" integer,
+	"last_number" integer,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "street_words" (
+	"word" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "streets" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"label" text NOT NULL,
+	"locality" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"search_vector" "tsvector" NOT NULL,
+	"ranking_text" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_cards" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
@@ -259,6 +282,10 @@ CREATE INDEX "bookings_driver_index" ON "bookings" USING btree ("driver_id","del
 CREATE INDEX "bookings_vehicle_index" ON "bookings" USING btree ("vehicle_id","delivery_date");--> statement-breakpoint
 CREATE INDEX "customers_name_search_index" ON "customers" USING gin (normalize_search_text("name") gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "customers_phone_search_index" ON "customers" USING gin ("phone" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "street_numbers_street_index" ON "street_numbers" USING btree ("street_id");--> statement-breakpoint
+CREATE INDEX "street_words_initial_index" ON "street_words" USING btree (left("word", 1),length("word"));--> statement-breakpoint
+CREATE INDEX "streets_search_index" ON "streets" USING gin ("search_vector");--> statement-breakpoint
+CREATE INDEX "streets_position_index" ON "streets" USING gist (point("lng", "lat"));--> statement-breakpoint
 CREATE INDEX "route_stops_route_index" ON "route_stops" USING btree ("route_id","seq");--> statement-breakpoint
 CREATE INDEX "routes_date_index" ON "routes" USING btree ("date");--> statement-breakpoint
 CREATE INDEX "routes_driver_index" ON "routes" USING btree ("driver_id","date");--> statement-breakpoint

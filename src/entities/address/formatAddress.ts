@@ -4,3 +4,9 @@ import type {Address} from '@/shared/api/generated/api.schemas';
 export function formatShortAddress(address: Pick<Address, 'text'>): string {
   return address.text.replace(/ [A-Z]{2,3} \d{4}$/, '');
 }
+
+/** Splits at the last comma: `3/45 Bourke Street` and `Surry Hills NSW 2010`. */
+export function splitAddress(address: Pick<Address, 'text'>): {street: string; locality: string} {
+  const [street = '', locality = ''] = address.text.split(/, (?=[^,]*$)/);
+  return {street, locality};
+}

@@ -1,0 +1,101 @@
+const REQUIRED_COLUMNS = [
+  'NUMBER_FIRST',
+  'STREET_NAME',
+  'STREET_TYPE',
+  'LOCALITY_NAME',
+  'STATE',
+  'POSTCODE',
+  'LONGITUDE',
+  'LATITUDE',
+] as const;
+
+/** Australia with its external territories. */
+const COORDINATE_RANGES = {LATITUDE: {min: -56, max: -9}, LONGITUDE: {min: 72, max: 169}};
+
+type Column = (typeof REQUIRED_COLUMNS)[number] | 'NUMBER_LAST' | 'LOT_NUMBER' | 'STREET_SUFFIX';
+
+export type StreetParts = [
+  name: string,
+  type: string,
+  suffix: string,
+  locality: string,
+  state: string,
+  postcode: string,
+];
+
+export interface GnafAddress {
+  street: StreetParts;
+  numberLabel: string;
+  lat: number;
+  lng: number;
+}
+
+function normalizeValue(value: string): string {
+  return value
+    .trim()
+    .replace(/^"(.*)"$/, '$1')
+    .replaceAll(/\s+/g, ' ')
+    .trim()
+    .toUpperCase();
+}
+
+/** Returns the column names in `record`, or throws if a required one is missing. */
+export function parseGnafHeader(record: string[]): string[] {
+  const header = record.map(value => normalizeValue(value).replaceAll(' ', '_'));
+  const missingColumns = REQUIRED_COLUMNS.filter(column => !header.includes(column));
+  if (missingColumns.length > 0) {
+    throw new Error(
+      `the header lacks ${missingColumns.join(', ')}; expected G-NAF Core as pipe-separated UTF-8`,
+    );
+  }
+  return header;
+}
+
+export function parseGnafRecord(header: string[], record: string[]): GnafAddress {
+  if (record.length !== header.length) {
+    throw new Error(`expected ${header.length} columns, found ${record.length}`);
+  }
+
+  function getText(column: Column): string {
+    const text = normalizeValue(record[header.indexOf(column)] ?? '');
+    if (/[\0\uFFFD]/.test(text)) {
+      throw new Error(`${column} is not valid UTF-8 text`);
+    }
+    return text;
+  }
+
+  function getRequiredText(column: Column): string {
+    const text = getText(column);
+    if (text === '') {
+      throw new Error(`${column} is empty`);
+    }
+    return text;
+  }
+
+  function getCoordinate(column: keyof typeof COORDINATE_RANGES): number {
+    const {min, max} = COORDINATE_RANGES[column];
+    const text = getRequiredText(column);
+    const degrees = Number(text);
+    if (Number.isNaN(degrees) || degrees < min || degrees > max) {
+      throw new Error(`${column} "${text}" is not a decimal number from ${min} to ${max}`);
+    }
+    return degrees;
+  }
+
+  const streetNumber = [getText('NUMBER_FIRST'), getText('NUMBER_LAST')].filter(Boolean).join('-');
+  const lotNumber = getText('LOT_NUMBER');
+  return {
+    street: [
+      getRequiredText('STREET_NAME'),
+      getText('STREET_TYPE'),
+      getText('STREET_SUFFIX'),
+      getRequiredText('LOCALITY_NAME'),
+      getRequiredText('STATE'),
+      // A spreadsheet removes the leading zero of a Northern Territory postcode.
+      getText('POSTCODE').replace(/^\d{3}$/, '0$&'),
+    ],
+    numberLabel: streetNumber || (lotNumber && `LOT ${lotNumber}`),
+    lat: getCoordinate('LATITUDE'),
+    lng: getCoordinate('LONGITUDE'),
+  };
+}

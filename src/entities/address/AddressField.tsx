@@ -1,0 +1,70 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import type {Address} from '@/shared/api/generated/api.schemas';
+import type {FieldFrameProps} from '@/shared/ui/inputs/FieldFrame';
+import {SearchField} from '@/shared/ui/inputs/SearchField';
+import {AddressSuggestionList} from './AddressSuggestionList';
+import {formatShortAddress} from './formatAddress';
+import {SelectedAddress} from './SelectedAddress';
+
+interface AddressFieldProps extends FieldFrameProps {
+  /** Null until a suggestion is chosen. */
+  value: Address | null;
+  onChange: (address: Address | null) => void;
+  /** Offers this customer's recent addresses first. */
+  customerId?: string;
+}
+
+/** An address search with its suggestions below it. */
+export function AddressField({
+  value,
+  onChange,
+  customerId,
+  ...frameProps
+}: AddressFieldProps): ReactElement {
+  const {t} = useTranslation('bookingForm');
+  const [text, setText] = useState('');
+  const [shouldFocus, setShouldFocus] = useState(false);
+
+  function restartSearch(initialText: string): void {
+    setText(initialText);
+    setShouldFocus(true);
+    onChange(null);
+  }
+
+  function selectAddress(address: Address): void {
+    Keyboard.dismiss();
+    onChange(address);
+  }
+
+  if (value) {
+    return (
+      <SelectedAddress
+        {...frameProps}
+        address={value}
+        onEdit={() => restartSearch(formatShortAddress(value))}
+        onClear={() => restartSearch('')}
+      />
+    );
+  }
+  return (
+    <View style={styles.search}>
+      <SearchField
+        isLabelHidden={false}
+        {...frameProps}
+        isCompact={false}
+        autoFocus={shouldFocus}
+        autoComplete="off"
+        placeholder={t('address.placeholder')}
+        value={text}
+        onChangeText={setText}
+      />
+      <AddressSuggestionList text={text} customerId={customerId} onSelect={selectAddress} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {gap: 8},
+});
