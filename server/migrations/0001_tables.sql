@@ -25,6 +25,15 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "biometric_keys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"public_key" text NOT NULL,
+	"challenge" text,
+	"challenge_expires_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "booking_events" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "booking_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"booking_id" uuid NOT NULL,
@@ -258,6 +267,7 @@ CREATE TABLE "vehicles" (
 	CONSTRAINT "vehicles_limits" CHECK (least("vehicles"."capacity_m3", "vehicles"."max_weight_kg", "vehicles"."max_stops") > 0)
 );
 --> statement-breakpoint
+ALTER TABLE "biometric_keys" ADD CONSTRAINT "biometric_keys_staff_id_staff_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_events" ADD CONSTRAINT "booking_events_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_driver_id_drivers_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."drivers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -275,6 +285,7 @@ ALTER TABLE "vehicle_ratings" ADD CONSTRAINT "vehicle_ratings_vehicle_id_vehicle
 ALTER TABLE "vehicle_states" ADD CONSTRAINT "vehicle_states_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_driver_id_drivers_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."drivers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_tokens_subject_index" ON "access_tokens" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "biometric_keys_staff_index" ON "biometric_keys" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "booking_events_booking_index" ON "booking_events" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "bookings_day_index" ON "bookings" USING btree ("delivery_date","window_start","id");--> statement-breakpoint
 CREATE INDEX "bookings_customer_index" ON "bookings" USING btree ("customer_id","delivery_date");--> statement-breakpoint

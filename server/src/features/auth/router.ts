@@ -5,9 +5,10 @@ import {startPeriodicTask} from '../../jobs/startPeriodicTask.ts';
 import type {Feature} from '../Feature.ts';
 import {getStaffUser} from '../staff/getStaffUser.ts';
 import {staffUserSchema} from '../staff/schemas.ts';
+import {changePassword} from './changePassword.ts';
 import {deleteExpiredRows} from './deleteExpiredRows.ts';
 import {authErrors} from './errors.ts';
-import {credentialsSchema, sessionSchema} from './schemas.ts';
+import {credentialsSchema, passwordChangeSchema, sessionSchema} from './schemas.ts';
 import {signIn} from './signIn.ts';
 import {accessTokens} from './tables.ts';
 
@@ -55,6 +56,15 @@ export const authFeature: Feature = {
       access: STAFF_ROLES,
       response: staffUserSchema,
       handle: ({principal}, {database}) => getStaffUser(database, principal.id),
+    }),
+    defineOperation({
+      operationId: 'changePassword',
+      method: 'post',
+      path: '/auth/password',
+      summary: 'Change the password, and revoke the other sessions and every biometric key',
+      access: STAFF_ROLES,
+      body: passwordChangeSchema,
+      handle: ({principal, body}, dependencies) => changePassword(dependencies, principal, body),
     }),
   ],
 };

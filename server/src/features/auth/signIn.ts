@@ -1,7 +1,8 @@
 import {eq, sql} from 'drizzle-orm';
 import type {Dependencies} from '../../dependencies.ts';
+import {lockStaffUser} from '../staff/lockStaffUser.ts';
 import {staffUsers} from '../staff/tables.ts';
-import {issueSessionToken} from './accessTokens.ts';
+import {createSession} from './createSession.ts';
 import {authErrors} from './errors.ts';
 import {verifyPassword} from './passwords.ts';
 import {consumeAttempt, refundAttempt, type RateLimit} from './rateLimit.ts';
@@ -39,8 +40,11 @@ export async function signIn(
   await refundAttempt(database, ADDRESS_LIMIT, clientAddress);
   await refundAttempt(database, ACCOUNT_LIMIT, accountKey);
 
-  if (!user.active) {
-    throw authErrors.create('account_disabled', 'Account disabled');
-  }
-  return {token: await issueSessionToken(database, user.id, clock.now()), user};
+  return database.transaction(async transaction => {
+    const lockedUser = await lockStaffUser(transaction, user.id);
+    if (lockedUser.passwordHash !== user.passwordHash) {
+      throw authErrors.create('invalid_credentials', 'The password changed during the request');
+    }
+    return createSession(transaction, lockedUser, clock.now());
+  });
 }

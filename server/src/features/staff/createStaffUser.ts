@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import {getViolatedConstraint, type Database} from '../../db/database.ts';
+import type {Database} from '../../db/database.ts';
 import {hashPassword} from '../auth/passwords.ts';
-import {staffErrors} from './errors.ts';
+import {rethrowStaffWriteError} from './errors.ts';
 import {getStaffUser} from './getStaffUser.ts';
 import type {NewStaffUser, StaffUser} from './schemas.ts';
 import {staffUsers} from './tables.ts';
@@ -12,18 +12,10 @@ export async function createStaffUser(
   {id = randomUUID(), password, ...fields}: NewStaffUser,
 ): Promise<StaffUser> {
   const passwordHash = await hashPassword(password);
-  try {
-    await database
-      .insert(staffUsers)
-      .values({id, passwordHash, ...fields})
-      .onConflictDoNothing({target: staffUsers.id});
-  } catch (error) {
-    if (getViolatedConstraint(error) === 'staff_users_email_unique') {
-      throw staffErrors.create('email_in_use', `email ${fields.email} belongs to another account`, {
-        field: 'email',
-      });
-    }
-    throw error;
-  }
+  await database
+    .insert(staffUsers)
+    .values({id, passwordHash, ...fields})
+    .onConflictDoNothing({target: staffUsers.id})
+    .catch(rethrowStaffWriteError);
   return getStaffUser(database, id);
 }

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {STAFF_ROLES} from '../../http/principal.ts';
-import {emailSchema, idSchema, nameSchema} from '../../http/schemas.ts';
+import {emailSchema, idSchema, instantInputSchema, nameSchema} from '../../http/schemas.ts';
 
 export const passwordSchema = z.string().min(10).max(128);
 
@@ -12,21 +12,25 @@ export const staffUserSchema = z
     email: z.string(),
     name: z.string(),
     role: staffRoleSchema,
-    biometricEnabled: z.boolean(),
+    biometricEnabled: z.boolean().meta({description: 'True if any device has a biometric key'}),
     active: z.boolean(),
     updatedAt: z.date(),
   })
   .meta({id: 'StaffUser'});
 
-export const newStaffUserSchema = z
-  .object({
-    id: idSchema.optional(),
-    email: emailSchema,
-    name: nameSchema,
-    role: staffRoleSchema,
-    password: passwordSchema,
-  })
+const staffFieldsSchema = z.object({email: emailSchema, name: nameSchema, role: staffRoleSchema});
+
+export const newStaffUserSchema = staffFieldsSchema
+  .extend({id: idSchema.optional(), password: passwordSchema})
   .meta({id: 'NewStaffUser'});
+
+export const staffUserChangesSchema = staffFieldsSchema
+  .partial()
+  .extend({active: z.boolean().optional(), updatedAt: instantInputSchema})
+  .meta({id: 'StaffUserChanges'});
+
+export const passwordResetSchema = z.object({password: passwordSchema}).meta({id: 'PasswordReset'});
 
 export type StaffUser = z.output<typeof staffUserSchema>;
 export type NewStaffUser = z.output<typeof newStaffUserSchema>;
+export type StaffUserChanges = z.output<typeof staffUserChangesSchema>;

@@ -11,4 +11,8 @@ export const auth = {
 export const authErrors = {
   invalid_credentials: 'Wrong email or password',
   account_disabled: 'Account disabled',
+  wrong_password: 'That isn’t your current password',
+  biometric_key_revoked:
+    'Biometric sign-in was turned off. Use your password, then turn it on again in Settings.',
+  biometric_signature_rejected: 'That didn’t work. Try again, or use your password.',
 } as const;
