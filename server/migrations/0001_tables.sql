@@ -103,6 +103,7 @@ CREATE TABLE "customers" (
 	"email" text,
 	"is_business" boolean DEFAULT false NOT NULL,
 	"rate_card_id" uuid,
+	"search_text" text GENERATED ALWAYS AS (normalize_search_text(name || ' ' || coalesce(email, ''))) STORED NOT NULL,
 	CONSTRAINT "customers_business_rate_card" CHECK (not "customers"."is_business" or "customers"."rate_card_id" is not null)
 );
 --> statement-breakpoint
@@ -291,7 +292,10 @@ CREATE INDEX "bookings_day_index" ON "bookings" USING btree ("delivery_date","wi
 CREATE INDEX "bookings_customer_index" ON "bookings" USING btree ("customer_id","delivery_date");--> statement-breakpoint
 CREATE INDEX "bookings_driver_index" ON "bookings" USING btree ("driver_id","delivery_date");--> statement-breakpoint
 CREATE INDEX "bookings_vehicle_index" ON "bookings" USING btree ("vehicle_id","delivery_date");--> statement-breakpoint
+CREATE INDEX "customers_name_order_index" ON "customers" USING btree (normalize_search_text("name"),"id");--> statement-breakpoint
+CREATE INDEX "customers_rate_card_index" ON "customers" USING btree ("rate_card_id");--> statement-breakpoint
 CREATE INDEX "customers_name_search_index" ON "customers" USING gin (normalize_search_text("name") gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "customers_text_search_index" ON "customers" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "customers_phone_search_index" ON "customers" USING gin ("phone" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "street_numbers_street_index" ON "street_numbers" USING btree ("street_id");--> statement-breakpoint
 CREATE INDEX "street_words_initial_index" ON "street_words" USING btree (left("word", 1),length("word"));--> statement-breakpoint

@@ -1,5 +1,7 @@
 export type CustomerParams = {
-  Customers: undefined;
+  Customers: {rateCardId: string; rateCardName: string} | undefined;
   CustomerProfile: {customerId: string};
+  CustomerForm: {customerId?: string} | undefined;
   RateCards: undefined;
+  RateCardForm: {rateCardId?: string} | undefined;
 };
