@@ -1,0 +1,85 @@
+import {and, desc, eq, isNotNull, sql, sum, type SQL} from 'drizzle-orm';
+import {z} from 'zod';
+import type {Queryable} from '../../db/database.ts';
+import {containsText} from '../../db/textSearch.ts';
+import type {Dependencies} from '../../dependencies.ts';
+import {requireRecord} from '../../http/commonErrors.ts';
+import {decodeCursor, toPage, type Page} from '../../http/pagination.ts';
+import {idSchema, instantInputSchema} from '../../http/schemas.ts';
+import {attachments} from '../attachments/tables.ts';
+import {vehicles} from '../vehicles/tables.ts';
+import {hasMember} from './membership.ts';
+import {contactColumns, isParticipantOnline} from './participants.ts';
+import type {Conversation, ParticipantQuery, UnreadTotals} from './schemas.ts';
+import {conversations, messages, participants, unreadCounts} from './tables.ts';
+
+const sortKeySchema = z.tuple([instantInputSchema, idSchema]);
+
+/** Returns conversations as the staff member sees them, most recent first. */
+async function selectConversations(
+  {database, clock}: Dependencies,
+  staffId: string,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<Conversation[]> {
+  const counterpartId = sql`coalesce(nullif(${conversations.peerId}, ${staffId}), ${conversations.participantId})`;
+  const rows = await database
+    .select({
+      id: conversations.id,
+      ...contactColumns,
+      online: isParticipantOnline(clock.now()),
+      lastMessageAt: conversations.lastMessageAt,
+      unread: sql<number>`coalesce(${unreadCounts.messageCount}, 0)`,
+      message: {
+        senderType: messages.senderType,
+        senderId: messages.senderId,
+        senderName: messages.senderName,
+        text: messages.text,
+      },
+      attachmentName: attachments.name,
+      mime: attachments.mime,
+    })
+    .from(conversations)
+    .innerJoin(participants, and(eq(participants.id, counterpartId), eq(participants.type, conversations.participantType)))
+    .leftJoin(vehicles, and(eq(vehicles.driverId, participants.id), vehicles.active))
+    .leftJoin(unreadCounts, and(eq(unreadCounts.conversationId, conversations.id), eq(unreadCounts.staffId, staffId)))
+    .leftJoin(messages, and(eq(messages.conversationId, conversations.id), eq(messages.sequence, conversations.lastSequence)))
+    .leftJoin(attachments, eq(attachments.id, messages.attachmentId))
+    .where(and(hasMember({type: 'staff', id: staffId}), condition))
+    .orderBy(desc(conversations.lastMessageAt), desc(conversations.id))
+    .limit(limit);
+  return rows.map(({message, attachmentName, mime, ...conversation}) => ({
+    ...conversation,
+    lastMessage: message && {...message, attachmentName, mime},
+  }));
+}
+
+export async function getConversation(dependencies: Dependencies, staffId: string, id: string): Promise<Conversation> {
+  const [conversation] = await selectConversations(dependencies, staffId, eq(conversations.id, id), 1);
+  return requireRecord(conversation, 'Conversation', id);
+}
+
+export async function listConversations(
+  dependencies: Dependencies,
+  staffId: string,
+  {participantType, q, cursor, limit}: ParticipantQuery,
+): Promise<Page<Conversation>> {
+  const condition = and(
+    isNotNull(conversations.lastMessageAt),
+    participantType && eq(conversations.participantType, participantType),
+    q ? containsText(participants.name, q) : undefined,
+    cursor ? sql`(${conversations.lastMessageAt}, ${conversations.id}) < ${decodeCursor(cursor, sortKeySchema)}` : undefined,
+  );
+  const rows = await selectConversations(dependencies, staffId, condition, limit + 1);
+  return toPage(rows, limit, conversation => [conversation.lastMessageAt, conversation.id]);
+}
+
+export async function getUnreadTotals(database: Queryable, staffId: string): Promise<UnreadTotals> {
+  const rows = await database
+    .select({type: conversations.participantType, total: sum(unreadCounts.messageCount).mapWith(Number)})
+    .from(unreadCounts)
+    .innerJoin(conversations, eq(conversations.id, unreadCounts.conversationId))
+    .where(eq(unreadCounts.staffId, staffId))
+    .groupBy(conversations.participantType);
+  return {driver: 0, staff: 0, customer: 0, ...Object.fromEntries(rows.map(row => [row.type, row.total]))};
+}

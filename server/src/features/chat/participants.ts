@@ -1,0 +1,66 @@
+import {and, eq, ne, sql, type SQL} from 'drizzle-orm';
+import {z} from 'zod';
+import type {Queryable} from '../../db/database.ts';
+import {containsText} from '../../db/textSearch.ts';
+import type {Dependencies} from '../../dependencies.ts';
+import {requireRecord} from '../../http/commonErrors.ts';
+import {decodeCursor, toPage, type Page} from '../../http/pagination.ts';
+import {idSchema, nameSchema} from '../../http/schemas.ts';
+import {getOnlineThreshold} from '../../lib/presence.ts';
+import {driverPresence} from '../drivers/tables.ts';
+import {vehicles} from '../vehicles/tables.ts';
+import type {Member} from './membership.ts';
+import type {Contact, ParticipantQuery} from './schemas.ts';
+import {participants} from './tables.ts';
+
+const sortKeySchema = z.tuple([nameSchema, idSchema]);
+
+/** For a query of `participants` that joins `vehicles`. */
+export const contactColumns = {
+  participantType: participants.type,
+  participantId: participants.id,
+  name: participants.name,
+  phone: participants.phone,
+  active: participants.active,
+  rego: vehicles.rego,
+};
+
+export function isParticipantOnline(now: Date): SQL<boolean | null> {
+  return sql`case when ${participants.type} = 'driver' then exists (
+    select from ${driverPresence}
+    where ${driverPresence.driverId} = ${participants.id}
+      and ${driverPresence.lastSeen} >= ${getOnlineThreshold(now)}
+  ) end`;
+}
+
+export async function getParticipant(database: Queryable, {type, id}: Member): Promise<typeof participants.$inferSelect> {
+  const [participant] = await database
+    .select()
+    .from(participants)
+    .where(and(eq(participants.type, type), eq(participants.id, id)));
+  return requireRecord(participant, 'Participant', id);
+}
+
+/** Lists, by name, the people that the staff member can write to. */
+export async function listContacts(
+  {database, clock}: Dependencies,
+  staffId: string,
+  {participantType, q, cursor, limit}: ParticipantQuery,
+): Promise<Page<Contact>> {
+  const rows = await database
+    .select({...contactColumns, online: isParticipantOnline(clock.now())})
+    .from(participants)
+    .leftJoin(vehicles, and(eq(vehicles.driverId, participants.id), vehicles.active))
+    .where(
+      and(
+        eq(participants.active, true),
+        ne(participants.id, staffId),
+        participantType && eq(participants.type, participantType),
+        q ? containsText(participants.name, q) : undefined,
+        cursor ? sql`(${participants.name}, ${participants.id}) > ${decodeCursor(cursor, sortKeySchema)}` : undefined,
+      ),
+    )
+    .orderBy(participants.name, participants.id)
+    .limit(limit + 1);
+  return toPage(rows, limit, contact => [contact.name, contact.participantId]);
+}
