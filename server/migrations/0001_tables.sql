@@ -5,10 +5,22 @@ CREATE TYPE "public"."booking_status" AS ENUM('pending', 'assigned', 'in_transit
 CREATE TYPE "public"."failed_reason" AS ENUM('customer_absent', 'wrong_address', 'refused', 'damaged', 'no_access', 'out_of_time', 'other');--> statement-breakpoint
 CREATE TYPE "public"."job_type" AS ENUM('parcel', 'furniture', 'removal', 'pallet');--> statement-breakpoint
 CREATE TYPE "public"."payment_type" AS ENUM('prepaid', 'cod', 'account');--> statement-breakpoint
+CREATE TYPE "public"."participant_type" AS ENUM('driver', 'staff', 'customer');--> statement-breakpoint
 CREATE TYPE "public"."employment_type" AS ENUM('full_time', 'part_time', 'casual', 'contractor');--> statement-breakpoint
+CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."stop_kind" AS ENUM('pickup', 'dropoff');--> statement-breakpoint
 CREATE TYPE "public"."staff_role" AS ENUM('admin', 'dispatcher');--> statement-breakpoint
 CREATE SEQUENCE "public"."booking_ref_sequence" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 10001 CACHE 1;--> statement-breakpoint
+CREATE TABLE "attachments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"storage_name" text NOT NULL,
+	"mime" text NOT NULL,
+	"byte_count" integer NOT NULL,
+	"uploaded_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "access_tokens" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"token_hash" text NOT NULL,
@@ -86,6 +98,42 @@ CREATE TABLE "bookings" (
 	CONSTRAINT "bookings_feedback_rating" CHECK ("bookings"."feedback_rating" between 1 and 5)
 );
 --> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"participant_type" "participant_type" NOT NULL,
+	"participant_id" uuid NOT NULL,
+	"peer_id" uuid,
+	"last_sequence" integer DEFAULT 0 NOT NULL,
+	"last_message_at" timestamp (3) with time zone,
+	CONSTRAINT "conversations_members_unique" UNIQUE NULLS NOT DISTINCT("participant_id","participant_type","peer_id"),
+	CONSTRAINT "conversations_peer" CHECK (("conversations"."participant_type" = 'staff') = ("conversations"."peer_id" is not null)),
+	CONSTRAINT "conversations_member_order" CHECK ("conversations"."participant_id" < "conversations"."peer_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"client_id" text NOT NULL,
+	"sender_type" "participant_type" NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"sender_name" text NOT NULL,
+	"text" text,
+	"attachment_id" uuid,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	CONSTRAINT "messages_sequence_unique" UNIQUE("conversation_id","sequence"),
+	CONSTRAINT "messages_client_id_unique" UNIQUE("conversation_id","sender_id","client_id"),
+	CONSTRAINT "messages_content" CHECK (num_nonnulls("messages"."text", "messages"."attachment_id") > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "unread_counts" (
+	"staff_id" uuid NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"message_count" integer NOT NULL,
+	CONSTRAINT "unread_counts_staff_id_conversation_id_pk" PRIMARY KEY("staff_id","conversation_id")
+);
+--> statement-breakpoint
 CREATE TABLE "company" (
 	"id" integer PRIMARY KEY DEFAULT 1 NOT NULL,
 	"name" text NOT NULL,
@@ -125,6 +173,13 @@ CREATE TABLE "drivers" (
 	"bank_bsb" text NOT NULL,
 	"encrypted_bank_account" text NOT NULL,
 	"active" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "device_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"platform" "device_platform" NOT NULL,
+	"session_id" uuid NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "street_numbers" (
@@ -274,8 +329,15 @@ ALTER TABLE "bookings" ADD CONSTRAINT "bookings_customer_id_customers_id_fk" FOR
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_driver_id_drivers_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."drivers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_created_by_staff_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."staff_users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_peer_id_staff_users_id_fk" FOREIGN KEY ("peer_id") REFERENCES "public"."staff_users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_attachment_id_attachments_id_fk" FOREIGN KEY ("attachment_id") REFERENCES "public"."attachments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unread_counts" ADD CONSTRAINT "unread_counts_staff_id_staff_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unread_counts" ADD CONSTRAINT "unread_counts_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_rate_card_id_rate_cards_id_fk" FOREIGN KEY ("rate_card_id") REFERENCES "public"."rate_cards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "driver_presence" ADD CONSTRAINT "driver_presence_driver_id_drivers_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."drivers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_staff_id_staff_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_access_tokens_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."access_tokens"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "route_stops" ADD CONSTRAINT "route_stops_route_id_routes_id_fk" FOREIGN KEY ("route_id") REFERENCES "public"."routes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "route_stops" ADD CONSTRAINT "route_stops_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routes" ADD CONSTRAINT "routes_driver_id_drivers_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."drivers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -292,11 +354,16 @@ CREATE INDEX "bookings_day_index" ON "bookings" USING btree ("delivery_date","wi
 CREATE INDEX "bookings_customer_index" ON "bookings" USING btree ("customer_id","delivery_date");--> statement-breakpoint
 CREATE INDEX "bookings_driver_index" ON "bookings" USING btree ("driver_id","delivery_date");--> statement-breakpoint
 CREATE INDEX "bookings_vehicle_index" ON "bookings" USING btree ("vehicle_id","delivery_date");--> statement-breakpoint
+CREATE INDEX "conversations_recency_index" ON "conversations" USING btree ("last_message_at","id");--> statement-breakpoint
+CREATE INDEX "conversations_type_index" ON "conversations" USING btree ("participant_type","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "messages_unread_index" ON "messages" USING btree ("conversation_id") WHERE "messages"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "messages_attachment_index" ON "messages" USING btree ("attachment_id") WHERE "messages"."attachment_id" is not null;--> statement-breakpoint
 CREATE INDEX "customers_name_order_index" ON "customers" USING btree (normalize_search_text("name"),"id");--> statement-breakpoint
 CREATE INDEX "customers_rate_card_index" ON "customers" USING btree ("rate_card_id");--> statement-breakpoint
 CREATE INDEX "customers_name_search_index" ON "customers" USING gin (normalize_search_text("name") gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "customers_text_search_index" ON "customers" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "customers_phone_search_index" ON "customers" USING gin ("phone" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "device_tokens_session_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "street_numbers_street_index" ON "street_numbers" USING btree ("street_id");--> statement-breakpoint
 CREATE INDEX "street_words_initial_index" ON "street_words" USING btree (left("word", 1),length("word"));--> statement-breakpoint
 CREATE INDEX "streets_search_index" ON "streets" USING gin ("search_vector");--> statement-breakpoint

@@ -8,13 +8,19 @@ import {attachments} from './tables.ts';
 const UNSENT_RETENTION_MS = 7 * 24 * 60 * 60_000;
 
 /** Deletes the uploads that no message has used within UNSENT_RETENTION_MS. */
-export async function deleteUnsentAttachments({database, clock, attachmentsDirectory}: Dependencies): Promise<void> {
+export async function deleteUnsentAttachments({
+  database,
+  clock,
+  attachmentsDirectory,
+}: Dependencies): Promise<void> {
   const deletedRows = await database
     .delete(attachments)
     .where(
       and(
         lt(attachments.uploadedAt, new Date(clock.now().getTime() - UNSENT_RETENTION_MS)),
-        notExists(database.select().from(messages).where(eq(messages.attachmentId, attachments.id))),
+        notExists(
+          database.select().from(messages).where(eq(messages.attachmentId, attachments.id)),
+        ),
       ),
     )
     .returning({storageName: attachments.storageName});

@@ -9,11 +9,19 @@ export const MAX_ATTACHMENT_BYTES = 20 * 1024 * 1024;
 const MAX_FORM_OVERHEAD_BYTES = 16 * 1024;
 
 function createSizeError(): ApiError {
-  return attachmentErrors.create('attachment_too_large', `file exceeds the limit of 20 MB (${MAX_ATTACHMENT_BYTES} bytes)`, {field: 'file'});
+  return attachmentErrors.create(
+    'attachment_too_large',
+    `file exceeds the limit of 20 MB (${MAX_ATTACHMENT_BYTES} bytes)`,
+    {field: 'file'},
+  );
 }
 
 /** Streams the `file` part of a multipart request into `directory`, and the other parts into `request.body`. */
-export async function receiveUpload(request: Request, response: Response, directory: string): Promise<Express.Multer.File> {
+export async function receiveUpload(
+  request: Request,
+  response: Response,
+  directory: string,
+): Promise<Express.Multer.File> {
   if (Number(request.headers['content-length']) > MAX_ATTACHMENT_BYTES + MAX_FORM_OVERHEAD_BYTES) {
     throw createSizeError();
   }
@@ -31,7 +39,10 @@ export async function receiveUpload(request: Request, response: Response, direct
     const isFileSystemError = error instanceof Error && 'syscall' in error;
     throw isFileSystemError
       ? error
-      : commonErrors.create('malformed_request', 'The body must be multipart/form-data with one part named file');
+      : commonErrors.create(
+          'malformed_request',
+          'The body must be multipart/form-data with one part named file',
+        );
   }
   if (!request.file) {
     throw commonErrors.create('required', 'The form has no part named file', {field: 'file'});

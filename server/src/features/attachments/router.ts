@@ -12,14 +12,22 @@ import {attachmentSchema, uploadFormSchema} from './schemas.ts';
 import {sendAttachment} from './sendAttachment.ts';
 
 const CLEANUP_INTERVAL_MS = 60 * 60_000;
-const CUSTOMER_UPLOAD_LIMIT: RateLimit = {name: 'customer-upload', maxAttemptCount: 20, windowSeconds: 15 * 60};
+const CUSTOMER_UPLOAD_LIMIT: RateLimit = {
+  name: 'customer-upload',
+  maxAttemptCount: 20,
+  windowSeconds: 15 * 60,
+};
 
 export const attachmentsFeature: Feature = {
   name: 'attachments',
   errorCodes: attachmentErrors.codes,
   start: dependencies => [
     startPeriodicTask(
-      {name: 'deleteUnsentAttachments', intervalMs: CLEANUP_INTERVAL_MS, run: () => deleteUnsentAttachments(dependencies)},
+      {
+        name: 'deleteUnsentAttachments',
+        intervalMs: CLEANUP_INTERVAL_MS,
+        run: () => deleteUnsentAttachments(dependencies),
+      },
       dependencies.logger,
     ),
   ],
@@ -49,7 +57,8 @@ export const attachmentsFeature: Feature = {
       access: MEMBER_ROLES,
       params: idParamsSchema,
       fileTypes: ['application/octet-stream'],
-      handle: ({principal, params, response}, dependencies) => sendAttachment(dependencies, toMember(principal), params.id, response),
+      handle: ({principal, params, response}, dependencies) =>
+        sendAttachment(dependencies, toMember(principal), params.id, response),
     }),
   ],
 };

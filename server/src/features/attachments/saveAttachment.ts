@@ -30,14 +30,27 @@ export async function saveAttachment(
 ): Promise<AttachmentRow> {
   let isInserted = false;
   try {
-    const {id = randomUUID(), name} = parseInput(uploadFieldsSchema, {name: file.originalname, ...formFields});
+    const {id = randomUUID(), name} = parseInput(uploadFieldsSchema, {
+      name: file.originalname,
+      ...formFields,
+    });
     const {rowCount} = await database
       .insert(attachments)
-      .values({id, uploaderId, name, storageName: file.filename, mime: await detectMime(file), byteCount: file.size, uploadedAt: clock.now()})
+      .values({
+        id,
+        uploaderId,
+        name,
+        storageName: file.filename,
+        mime: await detectMime(file),
+        byteCount: file.size,
+        uploadedAt: clock.now(),
+      })
       .onConflictDoNothing();
     isInserted = rowCount === 1;
 
-    const attachment = getFirstRow(await database.select().from(attachments).where(eq(attachments.id, id)));
+    const attachment = getFirstRow(
+      await database.select().from(attachments).where(eq(attachments.id, id)),
+    );
     if (attachment.uploaderId !== uploaderId) {
       throw commonErrors.create('invalid_value', `id ${id} is already in use`, {field: 'id'});
     }

@@ -7,7 +7,12 @@ import {conversations, messages} from '../chat/tables.ts';
 import {attachments} from './tables.ts';
 
 /** Sends the file as a download. Throws 404 unless `member` uploaded it or belongs to a conversation that holds it. */
-export async function sendAttachment({database, attachmentsDirectory}: Dependencies, member: Member, id: string, response: Response): Promise<void> {
+export async function sendAttachment(
+  {database, attachmentsDirectory}: Dependencies,
+  member: Member,
+  id: string,
+  response: Response,
+): Promise<void> {
   const visibleMessages = database
     .select({id: messages.id})
     .from(messages)
@@ -16,7 +21,12 @@ export async function sendAttachment({database, attachmentsDirectory}: Dependenc
   const [row] = await database
     .select()
     .from(attachments)
-    .where(and(eq(attachments.id, id), or(eq(attachments.uploaderId, member.id), exists(visibleMessages))));
+    .where(
+      and(
+        eq(attachments.id, id),
+        or(eq(attachments.uploaderId, member.id), exists(visibleMessages)),
+      ),
+    );
   const {name, mime, storageName} = requireRecord(row, 'Attachment', id);
 
   response

@@ -11,18 +11,26 @@ import {messages} from './tables.ts';
 const CHAT_CHANNEL = 'runboard_chat';
 
 /** A message can exceed a NOTIFY payload, so only its id is published and each process loads it. */
-type ChatEvent = MessageReadEvent | {type: 'message.new'; participantType: ParticipantType; messageId: string};
+type ChatEvent =
+  MessageReadEvent | {type: 'message.new'; participantType: ParticipantType; messageId: string};
 
 interface ChatEnvelope {
   audiences: Audience[];
   event: ChatEvent;
 }
 
-export function publishChatEvent(transaction: Transaction, audiences: Audience[], event: ChatEvent): Promise<void> {
+export function publishChatEvent(
+  transaction: Transaction,
+  audiences: Audience[],
+  event: ChatEvent,
+): Promise<void> {
   return sendNotification(transaction, CHAT_CHANNEL, {audiences, event} satisfies ChatEnvelope);
 }
 
-async function broadcastChatEvent({database, sockets}: Dependencies, {audiences, event}: ChatEnvelope): Promise<void> {
+async function broadcastChatEvent(
+  {database, sockets}: Dependencies,
+  {audiences, event}: ChatEnvelope,
+): Promise<void> {
   if (event.type === 'message.read') {
     sockets.broadcast(audiences, event);
     return;

@@ -11,7 +11,12 @@ export const chatClientEvents = [
     access: MEMBER_ROLES,
     extendsSession: true,
     async handle({event, principal, reply}, dependencies) {
-      const {message, participantType, isDuplicate} = await sendMessage(dependencies, toMember(principal), event.conversationId, event);
+      const {message, participantType, isDuplicate} = await sendMessage(
+        dependencies,
+        toMember(principal),
+        event.conversationId,
+        event,
+      );
       // A first send is acknowledged by the broadcast. A duplicate means that the sender missed it.
       if (isDuplicate) {
         reply({type: 'message.new', participantType, message});

@@ -40,10 +40,22 @@ async function selectConversations(
       mime: attachments.mime,
     })
     .from(conversations)
-    .innerJoin(participants, and(eq(participants.id, counterpartId), eq(participants.type, conversations.participantType)))
+    .innerJoin(
+      participants,
+      and(eq(participants.id, counterpartId), eq(participants.type, conversations.participantType)),
+    )
     .leftJoin(vehicles, and(eq(vehicles.driverId, participants.id), vehicles.active))
-    .leftJoin(unreadCounts, and(eq(unreadCounts.conversationId, conversations.id), eq(unreadCounts.staffId, staffId)))
-    .leftJoin(messages, and(eq(messages.conversationId, conversations.id), eq(messages.sequence, conversations.lastSequence)))
+    .leftJoin(
+      unreadCounts,
+      and(eq(unreadCounts.conversationId, conversations.id), eq(unreadCounts.staffId, staffId)),
+    )
+    .leftJoin(
+      messages,
+      and(
+        eq(messages.conversationId, conversations.id),
+        eq(messages.sequence, conversations.lastSequence),
+      ),
+    )
     .leftJoin(attachments, eq(attachments.id, messages.attachmentId))
     .where(and(hasMember({type: 'staff', id: staffId}), condition))
     .orderBy(desc(conversations.lastMessageAt), desc(conversations.id))
@@ -54,8 +66,17 @@ async function selectConversations(
   }));
 }
 
-export async function getConversation(dependencies: Dependencies, staffId: string, id: string): Promise<Conversation> {
-  const [conversation] = await selectConversations(dependencies, staffId, eq(conversations.id, id), 1);
+export async function getConversation(
+  dependencies: Dependencies,
+  staffId: string,
+  id: string,
+): Promise<Conversation> {
+  const [conversation] = await selectConversations(
+    dependencies,
+    staffId,
+    eq(conversations.id, id),
+    1,
+  );
   return requireRecord(conversation, 'Conversation', id);
 }
 
@@ -68,7 +89,9 @@ export async function listConversations(
     isNotNull(conversations.lastMessageAt),
     participantType && eq(conversations.participantType, participantType),
     q ? containsText(participants.name, q) : undefined,
-    cursor ? sql`(${conversations.lastMessageAt}, ${conversations.id}) < ${decodeCursor(cursor, sortKeySchema)}` : undefined,
+    cursor
+      ? sql`(${conversations.lastMessageAt}, ${conversations.id}) < ${decodeCursor(cursor, sortKeySchema)}`
+      : undefined,
   );
   const rows = await selectConversations(dependencies, staffId, condition, limit + 1);
   return toPage(rows, limit, conversation => [conversation.lastMessageAt, conversation.id]);
@@ -76,10 +99,18 @@ export async function listConversations(
 
 export async function getUnreadTotals(database: Queryable, staffId: string): Promise<UnreadTotals> {
   const rows = await database
-    .select({type: conversations.participantType, total: sum(unreadCounts.messageCount).mapWith(Number)})
+    .select({
+      type: conversations.participantType,
+      total: sum(unreadCounts.messageCount).mapWith(Number),
+    })
     .from(unreadCounts)
     .innerJoin(conversations, eq(conversations.id, unreadCounts.conversationId))
     .where(eq(unreadCounts.staffId, staffId))
     .groupBy(conversations.participantType);
-  return {driver: 0, staff: 0, customer: 0, ...Object.fromEntries(rows.map(row => [row.type, row.total]))};
+  return {
+    driver: 0,
+    staff: 0,
+    customer: 0,
+    ...Object.fromEntries(rows.map(row => [row.type, row.total])),
+  };
 }

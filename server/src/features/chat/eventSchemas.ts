@@ -1,6 +1,11 @@
 import {z} from 'zod';
 import {idSchema} from '../../http/schemas.ts';
-import {messageSchema, newMessageSchema, participantTypeSchema, readPositionSchema} from './schemas.ts';
+import {
+  messageSchema,
+  newMessageSchema,
+  participantTypeSchema,
+  readPositionSchema,
+} from './schemas.ts';
 
 export const sendMessageEventSchema = z
   .object({type: z.literal('message.send'), conversationId: idSchema, ...newMessageSchema.shape})
@@ -11,7 +16,11 @@ export const markReadEventSchema = z
   .meta({id: 'MarkReadEvent'});
 
 export const newMessageEventSchema = z
-  .object({type: z.literal('message.new'), participantType: participantTypeSchema, message: messageSchema})
+  .object({
+    type: z.literal('message.new'),
+    participantType: participantTypeSchema,
+    message: messageSchema,
+  })
   .meta({id: 'NewMessageEvent', description: 'Also acknowledges message.send to its sender'});
 
 export const messageReadEventSchema = z
@@ -24,6 +33,9 @@ export const messageReadEventSchema = z
     sequence: z.int(),
     readAt: z.iso.datetime(),
   })
-  .meta({id: 'MessageReadEvent', description: "The reader has read the other side's messages up to sequence"});
+  .meta({
+    id: 'MessageReadEvent',
+    description: "The reader has read the other side's messages up to sequence",
+  });
 
 export type MessageReadEvent = z.output<typeof messageReadEventSchema>;

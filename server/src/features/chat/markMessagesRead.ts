@@ -20,16 +20,22 @@ export function markMessagesRead(
     const readAt = clock.now();
     const isIncoming = and(
       eq(messages.conversationId, conversationId),
-      participantType === 'staff' ? ne(messages.senderId, reader.id) : ne(messages.senderType, reader.type),
+      participantType === 'staff'
+        ? ne(messages.senderId, reader.id)
+        : ne(messages.senderType, reader.type),
     );
 
     const {rowCount: firstReadCount} = await transaction
       .update(messages)
       .set({readAt})
       .where(and(isIncoming, lte(messages.sequence, sequence), isNull(messages.readAt)));
-    const remainingCount = await transaction.$count(messages, and(isIncoming, gt(messages.sequence, sequence)));
+    const remainingCount = await transaction.$count(
+      messages,
+      and(isIncoming, gt(messages.sequence, sequence)),
+    );
     const hasUnreadCountChanged =
-      reader.type === 'staff' && (await reduceUnreadCount(transaction, reader.id, conversationId, remainingCount));
+      reader.type === 'staff' &&
+      (await reduceUnreadCount(transaction, reader.id, conversationId, remainingCount));
 
     const event: MessageReadEvent = {
       type: 'message.read',

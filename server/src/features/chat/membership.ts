@@ -26,12 +26,20 @@ export function hasMember(member: Member): SQL | undefined {
   return or(isNull(conversations.peerId), isParticipant, eq(conversations.peerId, member.id));
 }
 
-export function getAudiences({participantType, participantId, peerId}: ConversationRow): Audience[] {
+export function getAudiences({
+  participantType,
+  participantId,
+  peerId,
+}: ConversationRow): Audience[] {
   return [`${participantType}:${participantId}`, peerId ? `staff:${peerId}` : 'staff'];
 }
 
 /** Serialises the writes to one conversation. Throws 404 unless `member` belongs to it. */
-export async function lockConversation(transaction: Transaction, member: Member, conversationId: string): Promise<ConversationRow> {
+export async function lockConversation(
+  transaction: Transaction,
+  member: Member,
+  conversationId: string,
+): Promise<ConversationRow> {
   const [conversation] = await transaction
     .select()
     .from(conversations)

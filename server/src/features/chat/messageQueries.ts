@@ -9,7 +9,11 @@ import type {Message} from './schemas.ts';
 import {conversations, messages} from './tables.ts';
 
 /** Returns the matching messages, highest sequence first. */
-export function selectMessages(database: Queryable, condition: SQL | undefined, limit = 1): Promise<Message[]> {
+export function selectMessages(
+  database: Queryable,
+  condition: SQL | undefined,
+  limit = 1,
+): Promise<Message[]> {
   return database
     .select({
       ...getTableColumns(messages),

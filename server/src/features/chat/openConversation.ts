@@ -6,7 +6,11 @@ import {getParticipant} from './participants.ts';
 import {conversations} from './tables.ts';
 
 /** Returns the id of the participant's conversation with all staff, or with the staff member `peerId`. */
-export async function findOrCreateConversation(database: Queryable, participant: Member, peerId: string | null = null): Promise<string> {
+export async function findOrCreateConversation(
+  database: Queryable,
+  participant: Member,
+  peerId: string | null = null,
+): Promise<string> {
   await database
     .insert(conversations)
     .values({participantType: participant.type, participantId: participant.id, peerId})
@@ -25,13 +29,19 @@ export async function findOrCreateConversation(database: Queryable, participant:
 }
 
 /** Returns the id of the conversation in which the staff member writes to `participant`. */
-export async function openConversation(database: Queryable, staffId: string, participant: Member): Promise<string> {
+export async function openConversation(
+  database: Queryable,
+  staffId: string,
+  participant: Member,
+): Promise<string> {
   await getParticipant(database, participant);
   if (participant.type !== 'staff') {
     return findOrCreateConversation(database, participant);
   }
   if (participant.id === staffId) {
-    throw commonErrors.create('invalid_value', 'participantId must not be the id of the caller', {field: 'participantId'});
+    throw commonErrors.create('invalid_value', 'participantId must not be the id of the caller', {
+      field: 'participantId',
+    });
   }
   return participant.id < staffId
     ? findOrCreateConversation(database, participant, staffId)

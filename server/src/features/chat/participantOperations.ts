@@ -21,7 +21,9 @@ export function createParticipantOperations(role: 'driver' | 'customer'): Operat
       summary: 'Get the conversationId for socket frames',
       access: [role],
       response: z.object({id: idSchema}),
-      handle: async ({principal}, {database}) => ({id: await findOrCreateConversation(database, toMember(principal))}),
+      handle: async ({principal}, {database}) => ({
+        id: await findOrCreateConversation(database, toMember(principal)),
+      }),
     }),
     defineOperation({
       operationId: `list${roleName}Messages`,

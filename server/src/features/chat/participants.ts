@@ -33,7 +33,10 @@ export function isParticipantOnline(now: Date): SQL<boolean | null> {
   ) end`;
 }
 
-export async function getParticipant(database: Queryable, {type, id}: Member): Promise<typeof participants.$inferSelect> {
+export async function getParticipant(
+  database: Queryable,
+  {type, id}: Member,
+): Promise<typeof participants.$inferSelect> {
   const [participant] = await database
     .select()
     .from(participants)
@@ -57,7 +60,9 @@ export async function listContacts(
         ne(participants.id, staffId),
         participantType && eq(participants.type, participantType),
         q ? containsText(participants.name, q) : undefined,
-        cursor ? sql`(${participants.name}, ${participants.id}) > ${decodeCursor(cursor, sortKeySchema)}` : undefined,
+        cursor
+          ? sql`(${participants.name}, ${participants.id}) > ${decodeCursor(cursor, sortKeySchema)}`
+          : undefined,
       ),
     )
     .orderBy(participants.name, participants.id)

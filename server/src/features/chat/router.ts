@@ -13,7 +13,14 @@ import {listMessages} from './messageQueries.ts';
 import {openConversation} from './openConversation.ts';
 import {createParticipantOperations} from './participantOperations.ts';
 import {listContacts} from './participants.ts';
-import {contactSchema, conversationSchema, messageListSchema, participantKeySchema, participantQuerySchema, unreadTotalsSchema} from './schemas.ts';
+import {
+  contactSchema,
+  conversationSchema,
+  messageListSchema,
+  participantKeySchema,
+  participantQuerySchema,
+  unreadTotalsSchema,
+} from './schemas.ts';
 
 export const chatFeature: Feature = {
   name: 'chat',
@@ -30,7 +37,8 @@ export const chatFeature: Feature = {
       access: STAFF_ROLES,
       query: participantQuerySchema,
       response: createListSchema(conversationSchema).meta({id: 'ConversationList'}),
-      handle: ({principal, query}, dependencies) => listConversations(dependencies, principal.id, query),
+      handle: ({principal, query}, dependencies) =>
+        listConversations(dependencies, principal.id, query),
     }),
     defineOperation({
       operationId: 'openConversation',
@@ -74,7 +82,8 @@ export const chatFeature: Feature = {
       access: STAFF_ROLES,
       params: idParamsSchema,
       response: conversationSchema,
-      handle: ({principal, params}, dependencies) => getConversation(dependencies, principal.id, params.id),
+      handle: ({principal, params}, dependencies) =>
+        getConversation(dependencies, principal.id, params.id),
     }),
     defineOperation({
       operationId: 'listMessages',
@@ -85,7 +94,8 @@ export const chatFeature: Feature = {
       params: idParamsSchema,
       query: pageQuerySchema,
       response: messageListSchema,
-      handle: ({principal, params, query}, {database}) => listMessages(database, toMember(principal), params.id, query),
+      handle: ({principal, params, query}, {database}) =>
+        listMessages(database, toMember(principal), params.id, query),
     }),
     ...createParticipantOperations('driver'),
     ...createParticipantOperations('customer'),

@@ -30,16 +30,25 @@ export const messageSchema = z
 export const messageListSchema = createListSchema(messageSchema).meta({id: 'MessageList'});
 
 export const newMessageSchema = z.object({
-  clientId: createTextSchema(100).min(1).meta({description: 'Unique per sender. A repeated value returns the stored message'}),
+  clientId: createTextSchema(100)
+    .min(1)
+    .meta({description: 'Unique per sender. A repeated value returns the stored message'}),
   text: createTextSchema(MAX_TEXT_LENGTH).nullish(),
   attachmentId: idSchema.nullish(),
 });
 
 export const readPositionSchema = z.object({
-  sequence: z.int32().min(1).nullish().meta({description: 'The newest message that was read. Defaults to the last one'}),
+  sequence: z
+    .int32()
+    .min(1)
+    .nullish()
+    .meta({description: 'The newest message that was read. Defaults to the last one'}),
 });
 
-export const participantKeySchema = z.object({participantType: participantTypeSchema, participantId: idSchema});
+export const participantKeySchema = z.object({
+  participantType: participantTypeSchema,
+  participantId: idSchema,
+});
 
 export const contactSchema = z
   .object({
@@ -58,7 +67,14 @@ export const conversationSchema = z
     ...contactSchema.shape,
     lastMessageAt: z.date().nullable(),
     lastMessage: messageSchema
-      .pick({senderType: true, senderId: true, senderName: true, text: true, attachmentName: true, mime: true})
+      .pick({
+        senderType: true,
+        senderId: true,
+        senderName: true,
+        text: true,
+        attachmentName: true,
+        mime: true,
+      })
       .meta({id: 'MessagePreview'})
       .nullable(),
     unread: z.int(),

@@ -11,27 +11,44 @@ import type {Message, NewMessage, ParticipantType} from './schemas.ts';
 import {conversations, messages, type ConversationRow} from './tables.ts';
 import {incrementUnreadCounts} from './unreadCounts.ts';
 
-async function assertValidContent(transaction: Transaction, sender: Member, {text, attachmentId}: NewMessage): Promise<void> {
+async function assertValidContent(
+  transaction: Transaction,
+  sender: Member,
+  {text, attachmentId}: NewMessage,
+): Promise<void> {
   if (!text && !attachmentId) {
-    throw chatErrors.create('empty_message', 'A message needs text or an attachmentId', {field: 'text'});
+    throw chatErrors.create('empty_message', 'A message needs text or an attachmentId', {
+      field: 'text',
+    });
   }
   if (!attachmentId) {
     return;
   }
   const isOwnUpload = and(eq(attachments.id, attachmentId), eq(attachments.uploaderId, sender.id));
   if ((await transaction.$count(attachments, isOwnUpload)) === 0) {
-    throw chatErrors.create('unknown_attachment', `The caller did not upload attachmentId ${attachmentId}`, {field: 'attachmentId'});
+    throw chatErrors.create(
+      'unknown_attachment',
+      `The caller did not upload attachmentId ${attachmentId}`,
+      {field: 'attachmentId'},
+    );
   }
 }
 
-async function assertActiveRecipient(transaction: Transaction, sender: Member, {participantType, participantId, peerId}: ConversationRow): Promise<void> {
+async function assertActiveRecipient(
+  transaction: Transaction,
+  sender: Member,
+  {participantType, participantId, peerId}: ConversationRow,
+): Promise<void> {
   const recipientId = participantId === sender.id ? peerId : participantId;
   if (!recipientId) {
     return;
   }
   const recipient = await getParticipant(transaction, {type: participantType, id: recipientId});
   if (!recipient.active) {
-    throw chatErrors.create('recipient_inactive', `Participant ${recipientId} is removed or disabled`);
+    throw chatErrors.create(
+      'recipient_inactive',
+      `Participant ${recipientId} is removed or disabled`,
+    );
   }
 }
 
@@ -42,7 +59,11 @@ export function sendMessage(
   conversationId: string,
   input: NewMessage,
 ): Promise<{message: Message; participantType: ParticipantType; isDuplicate: boolean}> {
-  const hasClientId = and(eq(messages.conversationId, conversationId), eq(messages.senderId, sender.id), eq(messages.clientId, input.clientId));
+  const hasClientId = and(
+    eq(messages.conversationId, conversationId),
+    eq(messages.senderId, sender.id),
+    eq(messages.clientId, input.clientId),
+  );
 
   return database.transaction(async transaction => {
     const conversation = await lockConversation(transaction, sender, conversationId);

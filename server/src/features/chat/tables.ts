@@ -1,5 +1,17 @@
 import {sql} from 'drizzle-orm';
-import {boolean, check, index, integer, pgEnum, pgTable, pgView, primaryKey, text, unique, uuid} from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  pgView,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {instantColumn} from '../../db/columns.ts';
 import {attachments} from '../attachments/tables.ts';
 import {staffUsers} from '../staff/tables.ts';
@@ -29,10 +41,15 @@ export const conversations = pgTable(
     lastMessageAt: instantColumn(),
   },
   table => [
-    unique('conversations_members_unique').on(table.participantId, table.participantType, table.peerId).nullsNotDistinct(),
+    unique('conversations_members_unique')
+      .on(table.participantId, table.participantType, table.peerId)
+      .nullsNotDistinct(),
     index('conversations_recency_index').on(table.lastMessageAt, table.id),
     index('conversations_type_index').on(table.participantType, table.lastMessageAt, table.id),
-    check('conversations_peer', sql`(${table.participantType} = 'staff') = (${table.peerId} is not null)`),
+    check(
+      'conversations_peer',
+      sql`(${table.participantType} = 'staff') = (${table.peerId} is not null)`,
+    ),
     check('conversations_member_order', sql`${table.participantId} < ${table.peerId}`),
   ],
 );
@@ -43,7 +60,9 @@ export const messages = pgTable(
   'messages',
   {
     id: uuid().primaryKey().defaultRandom(),
-    conversationId: uuid().notNull().references(() => conversations.id),
+    conversationId: uuid()
+      .notNull()
+      .references(() => conversations.id),
     sequence: integer().notNull(),
     clientId: text().notNull(),
     senderType: participantType().notNull(),
@@ -58,8 +77,12 @@ export const messages = pgTable(
   table => [
     unique('messages_sequence_unique').on(table.conversationId, table.sequence),
     unique('messages_client_id_unique').on(table.conversationId, table.senderId, table.clientId),
-    index('messages_unread_index').on(table.conversationId).where(sql`${table.readAt} is null`),
-    index('messages_attachment_index').on(table.attachmentId).where(sql`${table.attachmentId} is not null`),
+    index('messages_unread_index')
+      .on(table.conversationId)
+      .where(sql`${table.readAt} is null`),
+    index('messages_attachment_index')
+      .on(table.attachmentId)
+      .where(sql`${table.attachmentId} is not null`),
     check('messages_content', sql`num_nonnulls(${table.text}, ${table.attachmentId}) > 0`),
   ],
 );
@@ -68,8 +91,12 @@ export const messages = pgTable(
 export const unreadCounts = pgTable(
   'unread_counts',
   {
-    staffId: uuid().notNull().references(() => staffUsers.id),
-    conversationId: uuid().notNull().references(() => conversations.id),
+    staffId: uuid()
+      .notNull()
+      .references(() => staffUsers.id),
+    conversationId: uuid()
+      .notNull()
+      .references(() => conversations.id),
     messageCount: integer().notNull(),
   },
   table => [primaryKey({columns: [table.staffId, table.conversationId]})],

@@ -5,7 +5,11 @@ import type {Member} from './membership.ts';
 import {unreadCounts, type ConversationRow} from './tables.ts';
 
 /** Counts a new message for the staff on the other side. A colleague's reply to a driver or customer is not unread. */
-export async function incrementUnreadCounts(transaction: Transaction, {id, participantId, peerId}: ConversationRow, sender: Member): Promise<void> {
+export async function incrementUnreadCounts(
+  transaction: Transaction,
+  {id, participantId, peerId}: ConversationRow,
+  sender: Member,
+): Promise<void> {
   if (sender.type === 'staff' && !peerId) {
     return;
   }
@@ -16,7 +20,13 @@ export async function incrementUnreadCounts(transaction: Transaction, {id, parti
       messageCount: sql`1`.as('message_count'),
     })
     .from(staffUsers)
-    .where(and(staffUsers.active, ne(staffUsers.id, sender.id), peerId ? inArray(staffUsers.id, [participantId, peerId]) : undefined));
+    .where(
+      and(
+        staffUsers.active,
+        ne(staffUsers.id, sender.id),
+        peerId ? inArray(staffUsers.id, [participantId, peerId]) : undefined,
+      ),
+    );
   await transaction
     .insert(unreadCounts)
     .select(recipients)
@@ -27,7 +37,12 @@ export async function incrementUnreadCounts(transaction: Transaction, {id, parti
 }
 
 /** Lowers the staff member's count to at most `maxCount`. Returns true if it changed. */
-export async function reduceUnreadCount(transaction: Transaction, staffId: string, conversationId: string, maxCount: number): Promise<boolean> {
+export async function reduceUnreadCount(
+  transaction: Transaction,
+  staffId: string,
+  conversationId: string,
+  maxCount: number,
+): Promise<boolean> {
   const exceedsMaxCount = and(
     eq(unreadCounts.staffId, staffId),
     eq(unreadCounts.conversationId, conversationId),

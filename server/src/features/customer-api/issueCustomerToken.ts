@@ -12,7 +12,11 @@ import type {CustomerIdentity, CustomerToken} from './schemas.ts';
 
 const TOKEN_LIFETIME_MS = 60 * 60_000;
 /** References are sequential, so failed lookups are limited per phone number. */
-const LOOKUP_LIMIT: RateLimit = {name: 'customer-lookup', maxAttemptCount: 5, windowSeconds: 60 * 60};
+const LOOKUP_LIMIT: RateLimit = {
+  name: 'customer-lookup',
+  maxAttemptCount: 5,
+  windowSeconds: 60 * 60,
+};
 
 async function findCustomerId(database: Database, identity: CustomerIdentity): Promise<string> {
   if ('customerId' in identity) {
@@ -26,13 +30,19 @@ async function findCustomerId(database: Database, identity: CustomerIdentity): P
     .innerJoin(customers, eq(customers.id, bookings.customerId))
     .where(and(eq(bookings.ref, bookingRef), eq(customers.phone, phone)));
   if (!customer) {
-    throw commonErrors.create('not_found', `No customer with this phone has bookingRef ${bookingRef}`);
+    throw commonErrors.create(
+      'not_found',
+      `No customer with this phone has bookingRef ${bookingRef}`,
+    );
   }
   await refundAttempt(database, LOOKUP_LIMIT, phone);
   return customer.id;
 }
 
-export async function issueCustomerToken({database, clock}: Dependencies, identity: CustomerIdentity): Promise<CustomerToken> {
+export async function issueCustomerToken(
+  {database, clock}: Dependencies,
+  identity: CustomerIdentity,
+): Promise<CustomerToken> {
   const customerId = await findCustomerId(database, identity);
   const expiresAt = new Date(clock.now().getTime() + TOKEN_LIFETIME_MS);
   return {

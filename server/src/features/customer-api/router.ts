@@ -5,7 +5,13 @@ import {idParamsSchema} from '../../http/schemas.ts';
 import type {Feature} from '../Feature.ts';
 import {customerApiErrors} from './errors.ts';
 import {issueCustomerToken} from './issueCustomerToken.ts';
-import {customerIdentitySchema, customerTokenSchema, ratingInputSchema, websiteBookingSchema, websiteKeyStatusSchema} from './schemas.ts';
+import {
+  customerIdentitySchema,
+  customerTokenSchema,
+  ratingInputSchema,
+  websiteBookingSchema,
+  websiteKeyStatusSchema,
+} from './schemas.ts';
 import {listWebsiteBookings, rateBooking} from './websiteBookings.ts';
 import {getWebsiteKeyStatus, replaceWebsiteKey, revokeWebsiteKey} from './websiteKey.ts';
 
@@ -59,7 +65,8 @@ export const customerApiFeature: Feature = {
       access: ['customer'],
       query: pageQuerySchema,
       response: createListSchema(websiteBookingSchema),
-      handle: ({principal, query}, {database}) => listWebsiteBookings(database, principal.id, query),
+      handle: ({principal, query}, {database}) =>
+        listWebsiteBookings(database, principal.id, query),
     }),
     defineOperation({
       operationId: 'rateBooking',
@@ -70,7 +77,8 @@ export const customerApiFeature: Feature = {
       params: idParamsSchema,
       body: ratingInputSchema,
       response: websiteBookingSchema,
-      handle: ({principal, params, body}, {database}) => rateBooking(database, principal.id, params.id, body.feedbackRating),
+      handle: ({principal, params, body}, {database}) =>
+        rateBooking(database, principal.id, params.id, body.feedbackRating),
     }),
   ],
 };

@@ -1,5 +1,11 @@
 import {z} from 'zod';
-import {createTextSchema, dateSchema, idSchema, phoneSchema, timeSchema} from '../../http/schemas.ts';
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  phoneSchema,
+  timeSchema,
+} from '../../http/schemas.ts';
 import {bookingStatusSchema} from '../bookings/fieldSchemas.ts';
 
 export const websiteKeyStatusSchema = z
@@ -8,7 +14,10 @@ export const websiteKeyStatusSchema = z
 
 export const customerIdentitySchema = z
   .union(
-    [z.object({customerId: idSchema}), z.object({bookingRef: createTextSchema(40).toUpperCase(), phone: phoneSchema})],
+    [
+      z.object({customerId: idSchema}),
+      z.object({bookingRef: createTextSchema(40).toUpperCase(), phone: phoneSchema}),
+    ],
     'Send customerId, or bookingRef with a valid phone',
   )
   .meta({id: 'CustomerIdentity'});

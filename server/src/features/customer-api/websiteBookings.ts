@@ -9,14 +9,20 @@ import {customerApiErrors} from './errors.ts';
 
 const sortKeySchema = z.tuple([dateSchema, idSchema]);
 
-export async function listWebsiteBookings(database: Database, customerId: string, {cursor, limit}: {cursor?: string; limit: number}): Promise<Page<BookingRow>> {
+export async function listWebsiteBookings(
+  database: Database,
+  customerId: string,
+  {cursor, limit}: {cursor?: string; limit: number},
+): Promise<Page<BookingRow>> {
   const rows = await database
     .select()
     .from(bookings)
     .where(
       and(
         eq(bookings.customerId, customerId),
-        cursor ? sql`(${bookings.deliveryDate}, ${bookings.id}) < ${decodeCursor(cursor, sortKeySchema)}` : undefined,
+        cursor
+          ? sql`(${bookings.deliveryDate}, ${bookings.id}) < ${decodeCursor(cursor, sortKeySchema)}`
+          : undefined,
       ),
     )
     .orderBy(desc(bookings.deliveryDate), desc(bookings.id))
@@ -25,12 +31,20 @@ export async function listWebsiteBookings(database: Database, customerId: string
 }
 
 /** Sets or replaces the rating of one of the customer's delivered bookings. */
-export async function rateBooking(database: Database, customerId: string, bookingId: string, feedbackRating: number): Promise<BookingRow> {
+export async function rateBooking(
+  database: Database,
+  customerId: string,
+  bookingId: string,
+  feedbackRating: number,
+): Promise<BookingRow> {
   const isOwnBooking = and(eq(bookings.id, bookingId), eq(bookings.customerId, customerId));
   const [row] = await database.select().from(bookings).where(isOwnBooking);
   const booking = requireRecord(row, 'Booking', bookingId);
   if (booking.status !== 'delivered') {
-    throw customerApiErrors.create('booking_not_delivered', `Booking ${booking.ref} has status ${booking.status}; expected delivered`);
+    throw customerApiErrors.create(
+      'booking_not_delivered',
+      `Booking ${booking.ref} has status ${booking.status}; expected delivered`,
+    );
   }
   await database.update(bookings).set({feedbackRating}).where(isOwnBooking);
   return {...booking, feedbackRating};

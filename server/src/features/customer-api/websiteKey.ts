@@ -17,7 +17,9 @@ export async function getWebsiteKeyStatus(database: Queryable): Promise<WebsiteK
 
 /** Also revokes the customer tokens that were issued with the key. */
 export async function revokeWebsiteKey(database: Queryable): Promise<void> {
-  await database.delete(accessTokens).where(inArray(accessTokens.subjectType, ['website', 'customer']));
+  await database
+    .delete(accessTokens)
+    .where(inArray(accessTokens.subjectType, ['website', 'customer']));
 }
 
 export function replaceWebsiteKey(database: Database): Promise<string> {

@@ -7,7 +7,11 @@ import {conversations, messages, unreadCounts} from '../chat/tables.ts';
 const MAX_CONVERSATION_COUNT = 10;
 
 /** Returns the staff member's newest unread message in each conversation, if it was sent after `since`. */
-export async function listMissedMessages(database: Database, staffId: string, since: Date): Promise<Message[]> {
+export async function listMissedMessages(
+  database: Database,
+  staffId: string,
+  since: Date,
+): Promise<Message[]> {
   const lastIncoming = database
     .select({id: messages.id, sentAt: messages.sentAt})
     .from(messages)
@@ -29,6 +33,10 @@ export async function listMissedMessages(database: Database, staffId: string, si
     .where(and(eq(unreadCounts.staffId, staffId), gt(conversations.lastMessageAt, since)))
     .orderBy(desc(conversations.lastMessageAt))
     .limit(MAX_CONVERSATION_COUNT);
-  const missedMessages = await selectMessages(database, inArray(messages.id, missedIds), MAX_CONVERSATION_COUNT);
+  const missedMessages = await selectMessages(
+    database,
+    inArray(messages.id, missedIds),
+    MAX_CONVERSATION_COUNT,
+  );
   return missedMessages.toSorted((a, b) => a.sentAt.getTime() - b.sentAt.getTime());
 }

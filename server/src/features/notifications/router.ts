@@ -4,7 +4,12 @@ import {STAFF_ROLES} from '../../http/principal.ts';
 import {defineClientEvent} from '../../realtime/clientEvent.ts';
 import type {Feature} from '../Feature.ts';
 import {listMissedMessages} from './listMissedMessages.ts';
-import {bookingFailedEventSchema, deviceTokenSchema, missedMessagesEventSchema, syncMessagesEventSchema} from './schemas.ts';
+import {
+  bookingFailedEventSchema,
+  deviceTokenSchema,
+  missedMessagesEventSchema,
+  syncMessagesEventSchema,
+} from './schemas.ts';
 import {deviceTokens} from './tables.ts';
 
 export const notificationsFeature: Feature = {
@@ -19,7 +24,9 @@ export const notificationsFeature: Feature = {
       extendsSession: false,
       async handle({event: {since}, principal, reply}, {database, clock}) {
         const syncedAt = clock.now();
-        const messages = since ? await listMissedMessages(database, principal.id, new Date(since)) : [];
+        const messages = since
+          ? await listMissedMessages(database, principal.id, new Date(since))
+          : [];
         reply({type: 'message.missed', messages, syncedAt});
       },
     }),
@@ -34,7 +41,10 @@ export const notificationsFeature: Feature = {
       body: deviceTokenSchema,
       async handle({principal, body}, {database}) {
         const values = {...body, staffId: principal.id, sessionId: principal.tokenId};
-        await database.insert(deviceTokens).values(values).onConflictDoUpdate({target: deviceTokens.token, set: values});
+        await database
+          .insert(deviceTokens)
+          .values(values)
+          .onConflictDoUpdate({target: deviceTokens.token, set: values});
       },
     }),
     defineOperation({
@@ -45,7 +55,9 @@ export const notificationsFeature: Feature = {
       access: STAFF_ROLES,
       params: deviceTokenSchema.pick({token: true}),
       async handle({principal, params}, {database}) {
-        await database.delete(deviceTokens).where(and(eq(deviceTokens.token, params.token), eq(deviceTokens.staffId, principal.id)));
+        await database
+          .delete(deviceTokens)
+          .where(and(eq(deviceTokens.token, params.token), eq(deviceTokens.staffId, principal.id)));
       },
     }),
   ],

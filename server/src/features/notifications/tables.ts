@@ -9,10 +9,14 @@ export const deviceTokens = pgTable(
   'device_tokens',
   {
     token: text().primaryKey(),
-    staffId: uuid().notNull().references(() => staffUsers.id),
+    staffId: uuid()
+      .notNull()
+      .references(() => staffUsers.id),
     platform: devicePlatform().notNull(),
     /** Ending the session unregisters the device. */
-    sessionId: uuid().notNull().references(() => accessTokens.id, {onDelete: 'cascade'}),
+    sessionId: uuid()
+      .notNull()
+      .references(() => accessTokens.id, {onDelete: 'cascade'}),
   },
   table => [index('device_tokens_session_index').on(table.sessionId)],
 );

@@ -40,7 +40,8 @@ export const chat = {
     cancelUpload: 'Cancel upload',
     uploading: 'Uploading {{name}}',
     fileMissing: 'This file is no longer on your phone. Attach it again.',
-    storageFailed: 'Couldn’t save your messages on this phone. Keep Runboard open until they’re sent.',
+    storageFailed:
+      'Couldn’t save your messages on this phone. Keep Runboard open until they’re sent.',
   },
   composer: {
     label: 'Message',
@@ -51,7 +52,8 @@ export const chat = {
     document: 'Choose a file',
     sizeLimit: 'Photos and files up to 20 MB',
     removeAttachment: 'Remove attachment',
-    tooLong: 'A message can have {{maxLength, number}} characters. This one has {{length, number}}.',
+    tooLong:
+      'A message can have {{maxLength, number}} characters. This one has {{length, number}}.',
     copyFailed: 'Couldn’t save the attachment. Free up some space, or attach it again.',
   },
   pickerErrors: {
