@@ -1,4 +1,10 @@
-import type {AccessTokenStatus, Vehicle, VehicleList} from '@/shared/api/generated/api.schemas';
+import type {
+  AccessTokenStatus,
+  Attention,
+  Trail,
+  Vehicle,
+  VehicleList,
+} from '@/shared/api/generated/api.schemas';
 import type {CannedResponses} from '../createFakeApi';
 
 export function buildVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
@@ -23,7 +29,32 @@ export function buildVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
   };
 }
 
+export function buildTrail(overrides: Partial<Trail> = {}): Trail {
+  return {
+    distanceKm: 0,
+    startedAt: null,
+    endedAt: null,
+    sections: [],
+    parkedPeriods: [],
+    ...overrides,
+  };
+}
+
+export function buildAttention(overrides: Partial<Attention> = {}): Attention {
+  const emptyGroup = {count: 0, items: []};
+  return {
+    late: emptyGroup,
+    unassigned: emptyGroup,
+    failed: emptyGroup,
+    offline: emptyGroup,
+    ...overrides,
+  };
+}
+
 export const fleetResponses: CannedResponses = {
+  'GET /dispatch/attention': buildAttention(),
+  'GET /vehicles/*': buildVehicle(),
+  'GET /vehicles/*/trail': buildTrail(),
   'GET /vehicles': {items: [buildVehicle()], nextCursor: null} satisfies VehicleList,
   'GET /vehicles/*/tracker-token': {isIssued: false} satisfies AccessTokenStatus,
   'GET /drivers/*/token': {isIssued: false} satisfies AccessTokenStatus,

@@ -36,4 +36,26 @@ export const issuedTokenSchema = z
 
 export const tokenStatusSchema = z.object({isIssued: z.boolean()}).meta({id: 'AccessTokenStatus'});
 
+const trailSectionSchema = z
+  .object({
+    polyline: z.string(),
+    isMatched: z.boolean().meta({description: 'False for straight lines between the positions'}),
+  })
+  .meta({id: 'TrailSection'});
+
+const parkedPeriodSchema = z
+  .object({lat: z.number(), lng: z.number(), startedAt: z.date(), endedAt: z.date()})
+  .meta({id: 'ParkedPeriod'});
+
+export const trailSchema = z
+  .object({
+    distanceKm: z.number().meta({description: 'Excludes the gaps between sections'}),
+    startedAt: z.date().nullable().meta({description: 'Null if the day has no position'}),
+    endedAt: z.date().nullable(),
+    sections: z.array(trailSectionSchema),
+    parkedPeriods: z.array(parkedPeriodSchema),
+  })
+  .meta({id: 'Trail'});
+
+export type Trail = z.output<typeof trailSchema>;
 export type VehicleState = z.output<typeof vehicleStateSchema>;

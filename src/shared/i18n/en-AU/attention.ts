@@ -1,1 +1,38 @@
-export const attention = {} as const;
+export const attention = {
+  title: 'Needs attention',
+  seeAll: 'See all {{itemCount, number}}',
+  loadFailure: 'Couldn’t check today’s jobs',
+  checkAgain: 'Check again',
+  summary: {
+    late: '{{count, number}} running late',
+    unassigned: '{{count, number}} without a driver',
+    failed: '{{count, number}} failed today',
+    offline_one: '{{count}} vehicle offline',
+    offline_other: '{{count, number}} vehicles offline',
+  },
+  groups: {all: 'All', late: 'Late', unassigned: 'No driver', failed: 'Failed', offline: 'Offline'},
+  lateExample: '{{ref}} due by {{windowEnd}}, ETA {{eta}}',
+  overdueExample: '{{ref}} was due by {{windowEnd}}',
+  firstWindow: 'First window is {{window}}',
+  stopsLeft_one: '{{count}} stop left',
+  stopsLeft_other: '{{count}} stops left',
+  lateMinutes: '{{minutes}} min late',
+  lateHours: '{{hours}} h {{minutes}} min late',
+  dueWithEta: 'Due by {{windowEnd}}, ETA {{eta}}',
+  overdue: 'Was due by {{windowEnd}}',
+  truncated: 'Showing the first {{limit}} of each kind. More appear as you fix these.',
+  actions: {
+    openRoute: 'Open route',
+    reassign: 'Reassign',
+    assign: 'Assign driver',
+    callDriver: 'Call driver',
+    messageDriver: 'Message',
+    bookAgain: 'Book again',
+  },
+  empty: {
+    title: 'All on track',
+    summary: 'Nothing is late, failed or without a driver',
+    message:
+      'Late, failed and unassigned bookings show up here, and so do vehicles that go offline with stops left.',
+  },
+} as const;
