@@ -1,3 +1,5 @@
+const FILE_TOO_LARGE = 'This file is over 20 MB. Choose a smaller one.';
+
 export const chat = {
   filters: {all: 'All', driver: 'Drivers', customer: 'Customers', staff: 'Staff'},
   participantType: {driver: 'Driver', customer: 'Customer', staff: 'Staff'},
@@ -59,6 +61,7 @@ export const chat = {
   pickerErrors: {
     permission_denied: 'Allow Runboard to use your camera and photos in your phone’s settings.',
     camera_unavailable: 'This device has no camera available.',
+    too_large: FILE_TOO_LARGE,
     unreadable: 'Couldn’t read that file. Try another one.',
   },
   attachment: {
@@ -93,7 +96,7 @@ export const chat = {
 } as const;
 
 export const chatErrors = {
-  attachment_too_large: 'This file is over 20 MB. Choose a smaller one.',
+  attachment_too_large: FILE_TOO_LARGE,
   booking_not_delivered: 'Only a delivered booking can be rated.',
   empty_message: 'This message is empty.',
   recipient_inactive: 'This person no longer has access.',
