@@ -1,4 +1,5 @@
 import {create} from 'zustand';
+import {useShallow} from 'zustand/react/shallow';
 import type {ErrorCode} from '@/shared/api/ApiError';
 
 export interface OutboxAttachment {
@@ -28,6 +29,12 @@ export const useOutboxStore = create<{entries: OutboxEntry[]}>(() => ({entries: 
 
 /** The uploaded fraction, from 0 to 1, of each running upload by `clientId`. */
 export const useUploadProgressStore = create<Partial<Record<string, number>>>(() => ({}));
+
+export function useConversationOutbox(conversationId: string): OutboxEntry[] {
+  return useOutboxStore(
+    useShallow(state => state.entries.filter(entry => entry.conversationId === conversationId)),
+  );
+}
 
 export function getOutboxEntries(): OutboxEntry[] {
   return useOutboxStore.getState().entries;

@@ -8,7 +8,6 @@ export const chat = {
   unreadCount: '{{count}} unread',
   inbox: {
     search: 'Search by name',
-    preview: '{{sender}}: {{summary}}',
     draft: 'Draft',
     emptyTitle: 'No messages yet',
     emptyMessage: 'Chats with drivers, customers and your team show up here.',
@@ -32,14 +31,21 @@ export const chat = {
       customer: '{{name}} sees your messages on your website. All staff can see this chat.',
       staff: 'Only you and {{name}} can see this chat.',
     },
-    historyUnavailable: 'Earlier messages haven’t loaded yet.',
+    loadEarlier: 'Load earlier messages',
     inactive: '{{name}} no longer has access, so you can’t send them messages.',
     scrollToLatest: 'Go to latest message',
   },
-  status: {pending: 'Pending', rejected: 'Not sent', sent: 'Sent', read: 'Read'},
+  status: {
+    pending: 'Pending',
+    rejected: 'Not sent',
+    sent: 'Sent {{time}}',
+    read: 'Read, sent {{time}}',
+    incoming: 'From {{senderName}}, {{time}}',
+  },
   outbox: {
     delete: 'Delete',
     cancelUpload: 'Cancel upload',
+    waitingToUpload: 'Waiting to upload',
     uploading: 'Uploading {{name}}',
     fileMissing: 'This file is no longer on your phone. Attach it again.',
     storageFailed:
