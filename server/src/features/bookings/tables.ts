@@ -21,7 +21,7 @@ import {customers} from '../customers/tables.ts';
 import {drivers} from '../drivers/tables.ts';
 import {staffUsers} from '../staff/tables.ts';
 import {vehicles} from '../vehicles/tables.ts';
-import type {BookingEventDetail} from './eventSchemas.ts';
+import {BOOKING_EVENT_TYPES, type BookingEventDetail} from './eventSchemas.ts';
 import {
   BOOKING_KINDS,
   BOOKING_STATUSES,
@@ -36,15 +36,7 @@ export const bookingStatus = pgEnum('booking_status', BOOKING_STATUSES);
 export const jobType = pgEnum('job_type', JOB_TYPES);
 export const paymentType = pgEnum('payment_type', PAYMENT_TYPES);
 export const failedReason = pgEnum('failed_reason', FAILED_REASONS);
-export const bookingEventType = pgEnum('booking_event_type', [
-  'created',
-  'edited',
-  'assigned',
-  'unassigned',
-  'status',
-  'rescheduled',
-  'sms',
-]);
+export const bookingEventType = pgEnum('booking_event_type', BOOKING_EVENT_TYPES);
 export const bookingRefSequence = pgSequence('booking_ref_sequence', {startWith: 10_001});
 
 export const bookings = pgTable(
@@ -91,7 +83,8 @@ export const bookings = pgTable(
     createdBy: uuid().references(() => staffUsers.id),
   },
   table => [
-    index('bookings_day_index').on(table.deliveryDate, table.windowStart, table.id),
+    index('bookings_day_index').on(table.deliveryDate, table.windowStart, table.ref),
+    index('bookings_day_status_index').on(table.deliveryDate, table.status),
     index('bookings_customer_index').on(table.customerId, table.deliveryDate),
     index('bookings_driver_index').on(table.driverId, table.deliveryDate),
     index('bookings_vehicle_index').on(table.vehicleId, table.deliveryDate),
@@ -136,4 +129,25 @@ export const bookingEvents = pgTable(
     detail: jsonb().$type<BookingEventDetail>().notNull().default({}),
   },
   table => [index('booking_events_booking_index').on(table.bookingId)],
+);
+
+/**
+ * Each booking's searchable text and sort key, maintained by triggers. Apart from `bookings`, so
+ * that a change of status or driver does not write to the trigram index.
+ */
+export const bookingSearch = pgTable(
+  'booking_search',
+  {
+    bookingId: uuid()
+      .primaryKey()
+      .references(() => bookings.id, {onDelete: 'cascade'}),
+    deliveryDate: date().notNull(),
+    windowStart: timeColumn().notNull(),
+    ref: text().notNull(),
+    searchText: text().notNull(),
+  },
+  table => [
+    index('booking_search_order_index').on(table.deliveryDate, table.windowStart, table.ref),
+    index('booking_search_text_index').using('gin', table.searchText.op('gin_trgm_ops')),
+  ],
 );

@@ -1,0 +1,72 @@
+import {groupBy, round, sumBy} from 'es-toolkit';
+import type {CapacityLimit, DriverLoad, VehicleLimits} from './capacitySchemas.ts';
+
+/** Sums are rounded so that floating-point error cannot put an exact fit over the limit. */
+const LOAD_PRECISION = 6;
+
+/** An unfinished booking, with the positions of its stops if it is on a route. */
+export interface Cargo {
+  volumeM3: number;
+  weightKg: number;
+  routeId: string | null;
+  pickupSeq: number | null;
+  dropoffSeq: number | null;
+}
+
+export interface RouteSize {
+  id: string;
+  stopCount: number;
+}
+
+type Load = Pick<DriverLoad, 'peakVolumeM3' | 'peakWeightKg' | 'stopCount'>;
+type Measure = 'volumeM3' | 'weightKg';
+
+/** Cargo without a pickup stop is aboard from the start, and without a drop-off stop until the end. */
+function calculateRoutePeak(routeCargo: Cargo[], measure: Measure): number {
+  const changes = routeCargo.flatMap(cargo => [
+    {seq: cargo.pickupSeq ?? 0, amount: cargo[measure]},
+    {seq: cargo.dropoffSeq ?? Number.MAX_SAFE_INTEGER, amount: -cargo[measure]},
+  ]);
+  let current = 0;
+  let peak = 0;
+  for (const {amount} of changes.sort((a, b) => a.seq - b.seq)) {
+    current += amount;
+    peak = Math.max(peak, current);
+  }
+  return peak;
+}
+
+/**
+ * Returns one driver's load for a day. `routes` are driven one after another. Cargo that is on none
+ * of them has no stop order, so it counts as one stop and as aboard all day.
+ */
+export function calculateLoad(dayCargo: Cargo[], routes: RouteSize[]): Load {
+  const {unrouted = [], ...cargoByRoute} = groupBy(
+    dayCargo,
+    cargo => routes.find(route => route.id === cargo.routeId)?.id ?? 'unrouted',
+  );
+  const calculatePeak = (measure: Measure): number => {
+    const routePeaks = Object.values(cargoByRoute).map(cargo => calculateRoutePeak(cargo, measure));
+    const unroutedTotal = sumBy(unrouted, cargo => cargo[measure]);
+    return round(Math.max(0, ...routePeaks) + unroutedTotal, LOAD_PRECISION);
+  };
+  return {
+    peakVolumeM3: calculatePeak('volumeM3'),
+    peakWeightKg: calculatePeak('weightKg'),
+    stopCount: sumBy(routes, route => route.stopCount) + unrouted.length,
+  };
+}
+
+export function getExceededLimits(load: Load, vehicle: VehicleLimits): CapacityLimit[] {
+  const limits: CapacityLimit[] = [];
+  if (load.peakVolumeM3 > vehicle.capacityM3) {
+    limits.push('volume');
+  }
+  if (load.peakWeightKg > vehicle.maxWeightKg) {
+    limits.push('weight');
+  }
+  if (load.stopCount > vehicle.maxStops) {
+    limits.push('stops');
+  }
+  return limits;
+}

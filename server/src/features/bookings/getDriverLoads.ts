@@ -1,0 +1,107 @@
+import {and, count, eq, inArray, isNotNull, or, sql, type SQL} from 'drizzle-orm';
+import {alias} from 'drizzle-orm/pg-core';
+import {groupBy, union, uniq} from 'es-toolkit';
+import type {Queryable} from '../../db/database.ts';
+import {routes, routeStops} from '../routes/tables.ts';
+import {calculateLoad, getExceededLimits, type Cargo, type RouteSize} from './calculateLoad.ts';
+import type {DriverLoad} from './capacitySchemas.ts';
+import {UNFINISHED_STATUSES} from './fieldSchemas.ts';
+import {listAssignableDrivers} from './listAssignableDrivers.ts';
+import {bookings} from './tables.ts';
+
+interface LoadOptions {
+  /** Defaults to every active driver. */
+  driverId?: string;
+  /** Bookings that count as assigned to each driver. */
+  addedBookingIds?: string[];
+}
+
+interface DayRecord {
+  id: string;
+  date: string;
+  driverId: string | null;
+}
+
+type DayRoute = DayRecord & RouteSize & {unfinishedBookingCount: number};
+
+const isUnfinished = inArray(bookings.status, UNFINISHED_STATUSES);
+
+function listCargo(database: Queryable, condition?: SQL): Promise<(DayRecord & Cargo)[]> {
+  const pickup = alias(routeStops, 'pickup');
+  const dropoff = alias(routeStops, 'dropoff');
+  return database
+    .select({
+      id: bookings.id,
+      date: bookings.deliveryDate,
+      driverId: bookings.driverId,
+      volumeM3: bookings.totalVolumeM3,
+      weightKg: bookings.totalWeightKg,
+      routeId: sql<string | null>`coalesce(${pickup.routeId}, ${dropoff.routeId})`,
+      pickupSeq: pickup.seq,
+      dropoffSeq: dropoff.seq,
+    })
+    .from(bookings)
+    .leftJoin(pickup, and(eq(pickup.bookingId, bookings.id), eq(pickup.kind, 'pickup')))
+    .leftJoin(dropoff, and(eq(dropoff.bookingId, bookings.id), eq(dropoff.kind, 'dropoff')))
+    .where(and(isUnfinished, condition));
+}
+
+function listRoutes(database: Queryable, dates: string[]): Promise<DayRoute[]> {
+  return database
+    .select({
+      id: routes.id,
+      date: routes.date,
+      driverId: routes.driverId,
+      stopCount: count(),
+      unfinishedBookingCount:
+        sql`count(distinct ${bookings.id}) filter (where ${isUnfinished})`.mapWith(Number),
+    })
+    .from(routes)
+    .innerJoin(routeStops, eq(routeStops.routeId, routes.id))
+    .leftJoin(bookings, eq(bookings.id, routeStops.bookingId))
+    .where(inArray(routes.date, dates))
+    .groupBy(routes.id);
+}
+
+/** Returns each driver's load on each of `dates`: their routes plus their unfinished, unrouted bookings. */
+export async function getDriverLoads(
+  database: Queryable,
+  dates: string[],
+  {driverId, addedBookingIds = []}: LoadOptions = {},
+): Promise<DriverLoad[]> {
+  const uniqueDates = uniq(dates);
+  const isAssigned = driverId ? eq(bookings.driverId, driverId) : isNotNull(bookings.driverId);
+  const drivers = await listAssignableDrivers(database, driverId);
+  const dayRoutes = await listRoutes(database, uniqueDates);
+  const dayCargo = await listCargo(
+    database,
+    and(
+      inArray(bookings.deliveryDate, uniqueDates),
+      or(isAssigned, inArray(bookings.id, addedBookingIds)),
+    ),
+  );
+
+  const getKey = (record: Omit<DayRecord, 'id'>): string => `${record.date}/${record.driverId}`;
+  const cargoByKey = groupBy(dayCargo, getKey);
+  const routesByKey = groupBy(dayRoutes, getKey);
+  const addedIds = new Set(addedBookingIds);
+
+  return uniqueDates.flatMap(date => {
+    const addedCargo = dayCargo.filter(cargo => cargo.date === date && addedIds.has(cargo.id));
+    const sourceRoutes = dayRoutes.filter(({id}) => addedCargo.some(cargo => cargo.routeId === id));
+
+    return drivers.map(({id, vehicle}) => {
+      const key = getKey({date, driverId: id});
+      const driverCargo = union(cargoByKey[key] ?? [], addedCargo);
+      // A route moves to the driver who gets all of its unfinished bookings.
+      const movedRoutes = sourceRoutes.filter(
+        route =>
+          driverCargo.filter(cargo => cargo.routeId === route.id).length ===
+          route.unfinishedBookingCount,
+      );
+      const load = calculateLoad(driverCargo, union(routesByKey[key] ?? [], movedRoutes));
+      const exceededLimits = vehicle ? getExceededLimits(load, vehicle) : [];
+      return {driverId: id, date, vehicle, ...load, exceededLimits};
+    });
+  });
+}

@@ -1,0 +1,23 @@
+import type {Queryable} from '../../db/database.ts';
+import {bookingEvents} from './tables.ts';
+
+/** Who makes a change, and when. `actorId` is a staff member or a driver, or null for another system. */
+export interface ChangeContext {
+  actorId: string | null;
+  at: Date;
+}
+
+export type NewBookingEvent = Pick<
+  typeof bookingEvents.$inferInsert,
+  'bookingId' | 'type' | 'detail'
+>;
+
+export async function insertBookingEvents(
+  database: Queryable,
+  {actorId, at}: ChangeContext,
+  events: NewBookingEvent[],
+): Promise<void> {
+  if (events.length > 0) {
+    await database.insert(bookingEvents).values(events.map(event => ({...event, actorId, at})));
+  }
+}
