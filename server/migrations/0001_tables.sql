@@ -55,6 +55,14 @@ CREATE TABLE "booking_events" (
 	"detail" jsonb DEFAULT '{}'::jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "booking_search" (
+	"booking_id" uuid PRIMARY KEY NOT NULL,
+	"delivery_date" date NOT NULL,
+	"window_start" time NOT NULL,
+	"ref" text NOT NULL,
+	"search_text" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "bookings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
@@ -337,6 +345,7 @@ CREATE TABLE "vehicles" (
 --> statement-breakpoint
 ALTER TABLE "biometric_keys" ADD CONSTRAINT "biometric_keys_staff_id_staff_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_events" ADD CONSTRAINT "booking_events_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_search" ADD CONSTRAINT "booking_search_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_driver_id_drivers_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."drivers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -364,7 +373,10 @@ ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_driver_id_drivers_id_fk" FOREIGN
 CREATE INDEX "access_tokens_subject_index" ON "access_tokens" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "biometric_keys_staff_index" ON "biometric_keys" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "booking_events_booking_index" ON "booking_events" USING btree ("booking_id");--> statement-breakpoint
-CREATE INDEX "bookings_day_index" ON "bookings" USING btree ("delivery_date","window_start","id");--> statement-breakpoint
+CREATE INDEX "booking_search_order_index" ON "booking_search" USING btree ("delivery_date","window_start","ref");--> statement-breakpoint
+CREATE INDEX "booking_search_text_index" ON "booking_search" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "bookings_day_index" ON "bookings" USING btree ("delivery_date","window_start","ref");--> statement-breakpoint
+CREATE INDEX "bookings_day_status_index" ON "bookings" USING btree ("delivery_date","status");--> statement-breakpoint
 CREATE INDEX "bookings_customer_index" ON "bookings" USING btree ("customer_id","delivery_date");--> statement-breakpoint
 CREATE INDEX "bookings_driver_index" ON "bookings" USING btree ("driver_id","delivery_date");--> statement-breakpoint
 CREATE INDEX "bookings_vehicle_index" ON "bookings" USING btree ("vehicle_id","delivery_date");--> statement-breakpoint

@@ -20,9 +20,13 @@ export async function assignBookings(
 ): Promise<ChangeResult> {
   const [driver] = await listAssignableDrivers(transaction, driverId);
   if (!driver) {
-    throw bookingErrors.create('driver_unavailable', `driverId ${driverId} is not an active driver`, {
-      field: 'driverId',
-    });
+    throw bookingErrors.create(
+      'driver_unavailable',
+      `driverId ${driverId} is not an active driver`,
+      {
+        field: 'driverId',
+      },
+    );
   }
   const vehicleId = driver.vehicle?.id ?? null;
 

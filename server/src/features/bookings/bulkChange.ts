@@ -3,11 +3,17 @@ import type {PgUpdateSetSource} from 'drizzle-orm/pg-core';
 import type {Transaction} from '../../db/database.ts';
 import {drivers} from '../drivers/tables.ts';
 import type {ChangeResult, SkipReason} from './bulkSchemas.ts';
-import {insertBookingEvents, type ChangeContext, type NewBookingEvent} from './insertBookingEvents.ts';
+import {
+  insertBookingEvents,
+  type ChangeContext,
+  type NewBookingEvent,
+} from './insertBookingEvents.ts';
 import {bookings, type BookingRow} from './tables.ts';
 
-export interface BookingState
-  extends Pick<BookingRow, 'id' | 'status' | 'deliveryDate' | 'driverId' | 'vehicleId'> {
+export interface BookingState extends Pick<
+  BookingRow,
+  'id' | 'status' | 'deliveryDate' | 'driverId' | 'vehicleId'
+> {
   driverName: string | null;
 }
 

@@ -40,7 +40,11 @@ export const bulkOperations: Operation[] = [
     response: bulkResultSchema,
     problemExtensions: capacityProblemSchema,
     handle: ({body, principal}, dependencies) =>
-      runBulkAction(dependencies, assignBookings, {actorId: principal.id, input: body, isAssignment: true}),
+      runBulkAction(dependencies, assignBookings, {
+        actorId: principal.id,
+        input: body,
+        isAssignment: true,
+      }),
   }),
   defineOperation({
     operationId: 'unassignBookings',

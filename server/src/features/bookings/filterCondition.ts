@@ -6,7 +6,10 @@ import {bookingTimeliness} from './timeliness.ts';
 
 const hasStop = sql`exists (select from ${routeStops} where ${routeStops.bookingId} = ${bookings.id})`;
 
-function buildIfSet<Value>(value: Value | undefined, build: (value: Value) => SQL): SQL | undefined {
+function buildIfSet<Value>(
+  value: Value | undefined,
+  build: (value: Value) => SQL,
+): SQL | undefined {
   return value === undefined ? undefined : build(value);
 }
 

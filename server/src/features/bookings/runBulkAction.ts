@@ -21,7 +21,12 @@ export function runBulkAction<Input>(
   return dependencies.database.transaction(async transaction => {
     await lockAssignments(transaction);
     const result = await action(transaction, {actorId, at: dependencies.clock.now()}, input);
-    const {removedBookingIds} = await syncRoutesWithBookings(transaction, dependencies, result.updatedIds, {isAssignment});
+    const {removedBookingIds} = await syncRoutesWithBookings(
+      transaction,
+      dependencies,
+      result.updatedIds,
+      {isAssignment},
+    );
     return {...result, removedFromRouteIds: removedBookingIds};
   });
 }

@@ -41,7 +41,9 @@ async function findAllMatches(database: Queryable, query: SearchQuery): Promise<
     .select({id: bookings.id})
     .from(bookingSearch)
     .innerJoin(bookings, eq(bookings.id, bookingSearch.bookingId))
-    .where(and(buildSearchCondition(bookingSearch.searchText, query.q), buildFilterCondition(query)));
+    .where(
+      and(buildSearchCondition(bookingSearch.searchText, query.q), buildFilterCondition(query)),
+    );
   return rows.map(row => row.id);
 }
 

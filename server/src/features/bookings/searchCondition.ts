@@ -11,7 +11,9 @@ function getSearchDigits(text: string): string | null {
     return null;
   }
   const digits = (normalizePhone(text) ?? text.replace('(0)', '')).replaceAll(/\D/g, '');
-  return digits.length >= (digits === text ? TRIGRAM_LENGTH : MIN_PHONE_DIGIT_COUNT) ? digits : null;
+  return digits.length >= (digits === text ? TRIGRAM_LENGTH : MIN_PHONE_DIGIT_COUNT)
+    ? digits
+    : null;
 }
 
 /**
