@@ -2,12 +2,64 @@ import {defineOperation} from '../../http/operation.ts';
 import {createListSchema} from '../../http/pagination.ts';
 import {STAFF_ROLES} from '../../http/principal.ts';
 import {idParamsSchema} from '../../http/schemas.ts';
+import {bookingSchema} from '../bookings/schemas.ts';
 import type {Feature} from '../Feature.ts';
+import {createBooking} from './createBooking.ts';
+import {bookingEditorErrors} from './errors.ts';
+import {getBookingRow} from './getBookingRow.ts';
 import {listRecentAddresses, recentAddressSchema} from './listRecentAddresses.ts';
+import {quoteBooking} from './quoteBooking.ts';
+import {
+  bookingChangesSchema,
+  editedBookingSchema,
+  newBookingSchema,
+  quoteRequestSchema,
+  quoteSchema,
+} from './schemas.ts';
+import {updateBooking} from './updateBooking.ts';
 
 export const bookingEditorFeature: Feature = {
   name: 'booking-editor',
+  errorCodes: bookingEditorErrors.codes,
   operations: [
+    defineOperation({
+      operationId: 'createBooking',
+      method: 'post',
+      path: '/bookings',
+      summary: 'Create a booking',
+      access: STAFF_ROLES,
+      body: newBookingSchema,
+      response: bookingSchema,
+      status: 201,
+      handle: ({body, principal}, dependencies) => createBooking(dependencies, body, principal.id),
+    }),
+    defineOperation({
+      operationId: 'updateBooking',
+      method: 'patch',
+      path: '/bookings/{id}',
+      summary: 'Edit a booking, and reprice it if its customer, addresses or items change',
+      access: STAFF_ROLES,
+      params: idParamsSchema,
+      body: bookingChangesSchema,
+      response: editedBookingSchema,
+      handle: ({params, body, principal}, dependencies) =>
+        updateBooking(dependencies, params.id, body, principal.id),
+    }),
+    defineOperation({
+      operationId: 'quoteBooking',
+      method: 'post',
+      path: '/bookings/quote',
+      summary: 'Get the road distance and rate that saving a booking would give',
+      access: STAFF_ROLES,
+      body: quoteRequestSchema,
+      response: quoteSchema,
+      async handle({body}, dependencies) {
+        const savedBooking = body.bookingId
+          ? await getBookingRow(dependencies.database, body.bookingId)
+          : undefined;
+        return quoteBooking(dependencies, body, savedBooking);
+      },
+    }),
     defineOperation({
       operationId: 'listRecentAddresses',
       method: 'get',

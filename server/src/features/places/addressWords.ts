@@ -76,11 +76,12 @@ export function isUnindexedPrefix(prefix: string): boolean {
   return UNINDEXED_WORDS.some(word => word.startsWith(prefix));
 }
 
-/** Returns the lower-case ASCII words of `text`, without accents or apostrophes. */
+/** Returns the lower-case ASCII words of `text`, without accents. O'Dea and O Dea are one word. */
 export function splitWords(text: string): string[] {
   const plainText = deburr(text)
     .toLowerCase()
-    .replaceAll(/['‘’`]/g, '');
+    .replaceAll(/['‘’`]/g, '')
+    .replaceAll(/(?<=\b(?:o|mc)) +/g, '');
   return plainText.match(/[a-z\d]+/g) ?? [];
 }
 

@@ -31,7 +31,8 @@ function normalizeQuery(text: string): string {
     .replaceAll(/\s+/g, ' ')
     .replaceAll(/ ?\p{Dash} ?/gu, '-')
     .replaceAll(/ ?[/\\] ?/g, '/')
-    .replaceAll(/(?<=\d)(?=[a-z]{3})/g, ' ');
+    .replaceAll(/(?<=\d)(?=[a-z]{3})/g, ' ')
+    .replaceAll(/(?<=\d) (?=[a-d][ ,]+[a-z]{2})/g, '');
   // A one-word state name stays, because it also names streets.
   for (const [code, name] of Object.entries(STATE_NAMES)) {
     query = name.includes(' ') ? query.replace(name, code) : query;

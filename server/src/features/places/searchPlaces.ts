@@ -1,5 +1,6 @@
 import type {Queryable} from '../../db/database.ts';
 import {addressSchema, type Address} from '../../http/schemas.ts';
+import {getDistanceMetres} from '../../lib/geo.ts';
 import {getCompany} from '../company/getCompany.ts';
 import {placeErrors} from './errors.ts';
 import {findAddresses} from './findAddresses.ts';
@@ -8,6 +9,7 @@ import {addCorrections, requireStreetNameOnly, toSearchTerms} from './searchTerm
 import {streets} from './tables.ts';
 
 const SYDNEY = {lat: -33.8688, lng: 151.2093};
+const LOCAL_RADIUS_METRES = 150_000;
 
 async function assertAddressesAreImported(database: Queryable): Promise<void> {
   const [street] = await database.select({id: streets.id}).from(streets).limit(1);
@@ -29,7 +31,8 @@ export async function searchPlaces(database: Queryable, text: string): Promise<A
 
   let terms = toSearchTerms(query.words);
   let addresses = await findAddresses(database, query, terms, origin);
-  if (addresses.length === 0) {
+  // A misspelling, such as Paramatta Road, can be a real street in another city.
+  if (!addresses.some(address => getDistanceMetres(origin, address) <= LOCAL_RADIUS_METRES)) {
     terms = await addCorrections(database, terms);
     addresses = await findAddresses(database, query, terms, origin);
   }
