@@ -1,0 +1,11 @@
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import type {DispatchSummary} from '@/shared/api/generated/api.schemas';
+import {getDispatchSummary} from '@/shared/api/generated/dispatch';
+
+export function useDispatchSummary(date: string): UseQueryResult<DispatchSummary> {
+  return useQuery({
+    queryKey: ['dispatchSummary', date],
+    queryFn: ({signal}) => getDispatchSummary({date}, {signal}),
+    meta: {dependsOn: ['bookings', 'drivers', 'vehicles'], isPersisted: true},
+  });
+}

@@ -1,0 +1,5 @@
+export interface ChartSeries {
+  key: string;
+  label: string;
+  color: string;
+}
