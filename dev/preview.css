@@ -19,6 +19,11 @@ textarea {
   user-select: text;
 }
 
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* A list with no height mounts every row, so a covered screen keeps its size. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;

@@ -13,7 +13,9 @@ test.beforeEach(async ({api, app, page}) => {
 });
 
 test('a cold start without the server shows the cached day', async ({page, server}) => {
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('pageParams');
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .toContain('pageParams');
   await page.route(`${server.url}/**`, route => route.abort());
   await page.routeWebSocket(/\/ws$/, socket => socket.close());
 
@@ -25,7 +27,11 @@ test('a cold start without the server shows the cached day', async ({page, serve
   await expect(getVisibleText(page, 'Grace Wu')).toBeVisible();
 });
 
-test('a booking made while the phone was offline appears on reconnect', async ({api, context, page}) => {
+test('a booking made while the phone was offline appears on reconnect', async ({
+  api,
+  context,
+  page,
+}) => {
   await context.setOffline(true);
   await expect(getVisibleText(page, OFFLINE_BANNER)).toBeVisible();
   await createBooking(api, {customerName: 'Amira Haddad'});

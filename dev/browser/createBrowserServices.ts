@@ -1,4 +1,5 @@
 import type {Services} from '@/shared/services/Services';
+import {createFakeDeviceLocation} from '../fakes/createFakeDeviceLocation';
 import {attachmentFiles} from './attachmentFiles';
 import {biometrics} from './biometrics';
 import {BrowserDateTimePicker} from './BrowserDateTimePicker';
@@ -6,7 +7,6 @@ import {BrowserPdfView} from './BrowserPdfView';
 import {connectivity} from './connectivity';
 import {createPushGateway} from './createPushGateway';
 import {createSocket} from './createSocket';
-import {deviceLocation} from './deviceLocation';
 import {fileSharing} from './fileSharing';
 import {LeafletMapView} from './map/LeafletMapView';
 import {mediaPicker} from './mediaPicker';
@@ -29,7 +29,7 @@ export function createBrowserServices(): Services {
     crashReporter: {setStaffId: () => {}, recordError: error => console.error(error)},
     biometrics,
     pushGateway: createPushGateway(),
-    deviceLocation,
+    deviceLocation: createFakeDeviceLocation(),
     mediaPicker,
     attachmentFiles,
     fileSharing,

@@ -25,7 +25,11 @@ test('dispatch without data', async ({app, page}) => {
   await captureScreen(page, 'dispatch-loading', {isLoadingState: true});
 
   await page.route('**/dispatch/summary*', route =>
-    route.fulfill({status: 500, contentType: 'application/problem+json', json: {code: 'internal_error'}}),
+    route.fulfill({
+      status: 500,
+      contentType: 'application/problem+json',
+      json: {code: 'internal_error'},
+    }),
   );
   await page.reload();
   await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();

@@ -20,6 +20,7 @@ await runCommand(async () => {
     DEV_DATABASE_URL,
     adapters,
     Number(process.env.PORT ?? 4000),
+    process.env.DEV_HOST,
   );
   await seedDemo(server.dependencies);
   const stopFleetSimulator = await startFleetSimulator(server);

@@ -1,12 +1,17 @@
 import Geolocation from '@react-native-community/geolocation';
 import {deviceLocation} from './deviceLocation';
 
-jest.mock('@react-native-community/geolocation', () => ({setRNConfiguration: jest.fn(), getCurrentPosition: jest.fn()}));
+jest.mock('@react-native-community/geolocation', () => ({
+  setRNConfiguration: jest.fn(),
+  getCurrentPosition: jest.fn(),
+}));
 
 const getCurrentPosition = Geolocation.getCurrentPosition as jest.Mock;
 
 it('rounds the position to about a kilometre', async () => {
-  getCurrentPosition.mockImplementation(onSuccess => onSuccess({coords: {latitude: -33.9081, longitude: 151.1987}}));
+  getCurrentPosition.mockImplementation(onSuccess =>
+    onSuccess({coords: {latitude: -33.9081, longitude: 151.1987}}),
+  );
 
   expect(await deviceLocation.getApproximatePosition()).toEqual({lat: -33.91, lng: 151.2});
 });

@@ -1,3 +1,13 @@
 import type {WeatherProvider} from '../../src/adapters/weather/WeatherProvider.ts';
 
-export const weatherStandIn: WeatherProvider | null = null;
+export const weatherStandIn: WeatherProvider = {
+  getWeather: () =>
+    Promise.resolve({
+      condition: 'partly_cloudy',
+      isDay: true,
+      temperature: 26,
+      minTemperature: 19,
+      maxTemperature: 29,
+      rainChancePct: 10,
+    }),
+};

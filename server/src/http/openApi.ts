@@ -6,7 +6,6 @@ import {
   type ZodOpenApiPathsObject,
   type ZodOpenApiResponsesObject,
 } from 'zod-openapi';
-import {bookingStatusSchema} from '../features/bookings/fieldSchemas.ts';
 import type {Feature} from '../features/Feature.ts';
 import {changeEventSchemas, connectionEventSchemas, pingEventSchema} from '../realtime/schemas.ts';
 import {commonErrors} from './commonErrors.ts';
@@ -109,7 +108,6 @@ export function createOpenApiDocument(features: Feature[]): ReturnType<typeof cr
       info: {title: 'Runboard API', version: '1.0.0'},
       paths,
       components: {
-        schemas: {BookingStatus: bookingStatusSchema},
         securitySchemes: {bearerToken: {type: 'http', scheme: 'bearer'}},
         // OpenAPI cannot describe a socket, so its frames are registered as unused responses.
         responses: {

@@ -26,7 +26,7 @@ export function toApiError(error: unknown): ApiError {
 export function createProblemHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
     const {status, code, message, errors, extensions} = toApiError(error);
-    if (status >= 500) {
+    if (status >= 500 && !(error instanceof ApiError)) {
       logger.error({err: error, method: request.method, path: request.path}, 'Request failed');
     }
     if (response.headersSent) {

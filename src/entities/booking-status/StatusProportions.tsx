@@ -9,7 +9,10 @@ interface StatusProportionsProps {
   isOnHeader?: boolean;
 }
 
-export function StatusProportions({statusCounts, isOnHeader}: StatusProportionsProps): ReactElement {
+export function StatusProportions({
+  statusCounts,
+  isOnHeader,
+}: StatusProportionsProps): ReactElement {
   const colors = useColors();
   const segments = useStatusSeries().map(series => ({...series, value: statusCounts[series.key]}));
   return (

@@ -32,7 +32,10 @@ it('updates the counts when a booking changes elsewhere', async () => {
 
 it('shows a day’s values when its column is tapped', async () => {
   const {lastSevenDays} = buildDispatchSummary();
-  api.setResponse('GET /dispatch/summary', buildDispatchSummary({lastSevenDays: lastSevenDays.slice(-1)}));
+  api.setResponse(
+    'GET /dispatch/summary',
+    buildDispatchSummary({lastSevenDays: lastSevenDays.slice(-1)}),
+  );
   await renderApp();
 
   await pressButton(/, Delivered 27, /);
@@ -41,11 +44,15 @@ it('shows a day’s values when its column is tapped', async () => {
 });
 
 it('requests the weather at the device’s position when permitted', async () => {
-  jest.spyOn(services.deviceLocation, 'getApproximatePosition').mockResolvedValue({lat: -33.8, lng: 151.1});
+  jest
+    .spyOn(services.deviceLocation, 'getApproximatePosition')
+    .mockResolvedValue({lat: -33.8, lng: 151.1});
 
   await renderApp();
 
-  await waitFor(() => expect(api.getRequests('GET /weather').at(-1)?.query).toEqual({lat: -33.8, lng: 151.1}));
+  await waitFor(() =>
+    expect(api.getRequests('GET /weather').at(-1)?.query).toEqual({lat: -33.8, lng: 151.1}),
+  );
 });
 
 it('shows the depot’s weather when location is denied', async () => {

@@ -7,7 +7,12 @@ export function formatMoney(cents: number): string {
 
 /** Omits zero cents, for tags and tiles: $180, but $180.50. */
 export function formatCompactMoney(cents: number): string {
-  return cents % 100 === 0 ? `$${formatNumber(cents / 100)}` : formatMoney(cents);
+  return cents % 100 === 0 ? formatWholeDollars(cents) : formatMoney(cents);
+}
+
+/** Rounds to the dollar, for a headline: $4,286. */
+export function formatWholeDollars(cents: number): string {
+  return `$${formatNumber(cents / 100)}`;
 }
 
 /** Formats as the text of an input: 1140.00. */

@@ -8,7 +8,11 @@ function startOpenMeteo(weatherCode: number | null = 2) {
   return startStubHttpServer(() => ({
     body: {
       current: {temperature_2m: 26.4, weather_code: weatherCode, is_day: 1},
-      daily: {temperature_2m_min: [19], temperature_2m_max: [29], precipitation_probability_max: [null]},
+      daily: {
+        temperature_2m_min: [19],
+        temperature_2m_max: [29],
+        precipitation_probability_max: [null],
+      },
     },
   }));
 }
@@ -32,7 +36,12 @@ it('requests one Sydney day at the rounded location', async () => {
   await createOpenMeteoProvider(`${url}/`).getWeather(location);
 
   expect(requestUrls[0]?.pathname).toBe('/v1/forecast');
-  expect(Object.fromEntries(requestUrls[0]!.searchParams)).toMatchObject({latitude: '-33.91', longitude: '151.20', timezone: 'Australia/Sydney', forecast_days: '1'});
+  expect(Object.fromEntries(requestUrls[0]!.searchParams)).toMatchObject({
+    latitude: '-33.91',
+    longitude: '151.20',
+    timezone: 'Australia/Sydney',
+    forecast_days: '1',
+  });
 });
 
 it.each([
@@ -46,7 +55,9 @@ it.each([
 ])('maps WMO code %s to %s', async (weatherCode, expectedCondition) => {
   const {url} = await startOpenMeteo(weatherCode);
 
-  expect((await createOpenMeteoProvider(url).getWeather(location)).condition).toBe(expectedCondition);
+  expect((await createOpenMeteoProvider(url).getWeather(location)).condition).toBe(
+    expectedCondition,
+  );
 });
 
 it('serves a nearby location from the cache', async () => {
@@ -60,7 +71,10 @@ it('serves a nearby location from the cache', async () => {
 });
 
 it('fails on an error response', async () => {
-  const {url} = await startStubHttpServer(() => ({status: 400, body: {error: true, reason: 'Invalid'}}));
+  const {url} = await startStubHttpServer(() => ({
+    status: 400,
+    body: {error: true, reason: 'Invalid'},
+  }));
 
   await expect(createOpenMeteoProvider(url).getWeather(location)).rejects.toThrow('status 400');
 });

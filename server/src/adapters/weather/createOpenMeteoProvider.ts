@@ -30,7 +30,10 @@ const forecastSchema = z.object({
 });
 
 function toCondition(weatherCode: number | null): WeatherCondition | null {
-  return CONDITION_RANGES.find(([maxCode]) => weatherCode !== null && weatherCode <= maxCode)?.[1] ?? null;
+  return (
+    CONDITION_RANGES.find(([maxCode]) => weatherCode !== null && weatherCode <= maxCode)?.[1] ??
+    null
+  );
 }
 
 async function fetchWeather(url: string, timeoutMs: number): Promise<Weather> {
@@ -50,7 +53,10 @@ async function fetchWeather(url: string, timeoutMs: number): Promise<Weather> {
 }
 
 /** Locations are rounded to about a kilometre, and each success is cached for 10 minutes. */
-export function createOpenMeteoProvider(baseUrl: string, timeoutMs = DEFAULT_TIMEOUT_MS): WeatherProvider {
+export function createOpenMeteoProvider(
+  baseUrl: string,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+): WeatherProvider {
   const weatherByUrl = new Map<string, Weather>();
   return {
     async getWeather({lat, lng}) {

@@ -6,11 +6,25 @@ import {bookings} from '../bookings/tables.ts';
 import type {DayCounts} from './schemas.ts';
 
 /** Counts the bookings of every status on each of `dayCount` days from `firstDate`. */
-export async function listDayCounts(database: Queryable, firstDate: string, dayCount: number): Promise<DayCounts[]> {
+export async function listDayCounts(
+  database: Queryable,
+  firstDate: string,
+  dayCount: number,
+): Promise<DayCounts[]> {
   const groups = await database
-    .select({date: bookings.deliveryDate, status: bookings.status, kind: bookings.kind, bookingCount: count()})
+    .select({
+      date: bookings.deliveryDate,
+      status: bookings.status,
+      kind: bookings.kind,
+      bookingCount: count(),
+    })
     .from(bookings)
-    .where(and(gte(bookings.deliveryDate, firstDate), lt(bookings.deliveryDate, addDays(firstDate, dayCount))))
+    .where(
+      and(
+        gte(bookings.deliveryDate, firstDate),
+        lt(bookings.deliveryDate, addDays(firstDate, dayCount)),
+      ),
+    )
     .groupBy(bookings.deliveryDate, bookings.status, bookings.kind);
 
   return range(dayCount).map(offset => {

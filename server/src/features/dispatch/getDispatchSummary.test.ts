@@ -12,7 +12,14 @@ async function getSummary(api = server.adminApi) {
 }
 
 it('reports zeros for an empty database', async () => {
-  expect(await getSummary()).toMatchObject({bookingCount: 0, completedCount: 0, onlineDriverCount: 0, activeVehicleCount: 0, offlineVehicleCount: 0, earnings: 0});
+  expect(await getSummary()).toMatchObject({
+    bookingCount: 0,
+    completedCount: 0,
+    onlineDriverCount: 0,
+    activeVehicleCount: 0,
+    offlineVehicleCount: 0,
+    earnings: 0,
+  });
 });
 
 it('counts bookings of every status, and only delivered ones as completed', async () => {
@@ -40,7 +47,9 @@ it('covers the seven days that end on the date', async () => {
 
   const {lastSevenDays} = await getSummary();
 
-  expect(lastSevenDays.map((day: {bookingCount: number}) => day.bookingCount)).toEqual([1, 0, 0, 0, 0, 0, 0]);
+  expect(lastSevenDays.map((day: {bookingCount: number}) => day.bookingCount)).toEqual([
+    1, 0, 0, 0, 0, 0, 0,
+  ]);
 });
 
 it('turns the date over at Sydney midnight', async () => {
@@ -56,8 +65,12 @@ it.each([
   [5, {onlineDriverCount: 1, activeVehicleCount: 1, offlineVehicleCount: 0}],
   [6, {onlineDriverCount: 0, activeVehicleCount: 0, offlineVehicleCount: 1}],
 ])('counts presence after %i silent minutes', async (minuteCount, expectedCounts) => {
-  await server.database.insert(driverPresence).values({driverId: (await insertDriver()).id, lastSeen: NOW});
-  await server.database.insert(vehicleStates).values({vehicleId: (await insertVehicle()).id, lastPingAt: NOW});
+  await server.database
+    .insert(driverPresence)
+    .values({driverId: (await insertDriver()).id, lastSeen: NOW});
+  await server.database
+    .insert(vehicleStates)
+    .values({vehicleId: (await insertVehicle()).id, lastPingAt: NOW});
 
   server.clock.advanceMinutes(minuteCount);
 

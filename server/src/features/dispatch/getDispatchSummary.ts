@@ -19,7 +19,10 @@ async function countDrivers(database: Database, onlineThreshold: Date): Promise<
   const rows = await database
     .select({totalCount: count(), onlineCount: count(driverPresence.driverId)})
     .from(drivers)
-    .leftJoin(driverPresence, and(eq(driverPresence.driverId, drivers.id), gte(driverPresence.lastSeen, onlineThreshold)))
+    .leftJoin(
+      driverPresence,
+      and(eq(driverPresence.driverId, drivers.id), gte(driverPresence.lastSeen, onlineThreshold)),
+    )
     .where(eq(drivers.active, true));
   return getFirstRow(rows);
 }
@@ -28,7 +31,10 @@ async function countVehicles(database: Database, onlineThreshold: Date): Promise
   const rows = await database
     .select({totalCount: count(), onlineCount: count(vehicleStates.vehicleId)})
     .from(vehicles)
-    .leftJoin(vehicleStates, and(eq(vehicleStates.vehicleId, vehicles.id), gte(vehicleStates.lastPingAt, onlineThreshold)))
+    .leftJoin(
+      vehicleStates,
+      and(eq(vehicleStates.vehicleId, vehicles.id), gte(vehicleStates.lastPingAt, onlineThreshold)),
+    )
     .where(eq(vehicles.active, true));
   return getFirstRow(rows);
 }
@@ -41,7 +47,11 @@ async function sumEarnings(database: Database, date: string): Promise<number> {
   return Number(getFirstRow(rows).earnings);
 }
 
-export async function getDispatchSummary({database, clock}: Dependencies, date: string, role: Role): Promise<DispatchSummary> {
+export async function getDispatchSummary(
+  {database, clock}: Dependencies,
+  date: string,
+  role: Role,
+): Promise<DispatchSummary> {
   const onlineThreshold = getOnlineThreshold(clock.now());
   const [lastSevenDays, driverCounts, vehicleCounts, earnings] = await Promise.all([
     listDayCounts(database, addDays(date, -6), 7),

@@ -13,7 +13,10 @@ export const dispatchSummarySchema = z
     onlineDriverCount: z.int(),
     activeVehicleCount: z.int(),
     offlineVehicleCount: z.int(),
-    earnings: z.int().optional().meta({description: 'Cents, of delivered bookings. Administrators only'}),
+    earnings: z
+      .int()
+      .optional()
+      .meta({description: 'Cents, of delivered bookings. Administrators only'}),
     lastSevenDays: z.array(dayCountsSchema),
   })
   .meta({id: 'DispatchSummary'});

@@ -29,5 +29,7 @@ it('is unavailable with neither a location nor a depot', async () => {
 it('is unavailable when the provider fails', async () => {
   getWeather.mockRejectedValueOnce(new Error('Connection refused'));
 
-  expect((await server.dispatcherApi.get('/weather?lat=-33.8&lng=151.1')).body.code).toBe('weather_unavailable');
+  expect((await server.dispatcherApi.get('/weather?lat=-33.8&lng=151.1')).body.code).toBe(
+    'weather_unavailable',
+  );
 });

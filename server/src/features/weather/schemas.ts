@@ -3,10 +3,15 @@ import {WEATHER_CONDITIONS} from '../../adapters/weather/WeatherProvider.ts';
 
 /** An empty parameter, as in `?lat=&lng=`, counts as absent. */
 function createDegreesSchema(limit: number): z.ZodType<number | undefined> {
-  return z.preprocess(value => value || undefined, z.coerce.number().min(-limit).max(limit).optional()).optional();
+  return z
+    .preprocess(value => value || undefined, z.coerce.number().min(-limit).max(limit).optional())
+    .optional();
 }
 
-export const weatherQuerySchema = z.object({lat: createDegreesSchema(90), lng: createDegreesSchema(180)});
+export const weatherQuerySchema = z.object({
+  lat: createDegreesSchema(90),
+  lng: createDegreesSchema(180),
+});
 
 export const localWeatherSchema = z
   .object({

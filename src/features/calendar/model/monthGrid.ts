@@ -13,7 +13,11 @@ export function addMonths(month: string, monthCount: number): string {
 /** Returns each Monday-to-Sunday week that has a day in `month`. */
 export function listMonthWeeks(month: string): string[][] {
   const weeks = [];
-  for (let week = getWeekDates(`${month}-01`); week.some(date => getMonth(date) === month); week = week.map(date => addDays(date, 7))) {
+  for (
+    let week = getWeekDates(`${month}-01`);
+    week.some(date => getMonth(date) === month);
+    week = week.map(date => addDays(date, 7))
+  ) {
     weeks.push(week);
   }
   return weeks;

@@ -23,7 +23,10 @@ export function CalendarScreen(): ReactElement {
 
   const skeleton = (
     <Skeleton>
-      <MonthGrid month={month} renderDay={() => <SkeletonBlock height={DAY_CELL_HEIGHT} radius={12} />} />
+      <MonthGrid
+        month={month}
+        renderDay={() => <SkeletonBlock height={DAY_CELL_HEIGHT} radius={12} />}
+      />
     </Skeleton>
   );
 

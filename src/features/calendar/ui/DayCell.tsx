@@ -19,15 +19,25 @@ interface DayCellProps {
   isToday: boolean;
 }
 
-export function DayCell({date, bookingCount, maxBookingCount, isToday}: DayCellProps): ReactElement {
+export function DayCell({
+  date,
+  bookingCount,
+  maxBookingCount,
+  isToday,
+}: DayCellProps): ReactElement {
   const {t} = useTranslation(['calendar', 'bookingTerms']);
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const opacity = isToday ? 1 : BUSIEST_DAY_OPACITY * (bookingCount / Math.max(maxBookingCount, 1)) ** 2;
+  const opacity = isToday
+    ? 1
+    : BUSIEST_DAY_OPACITY * (bookingCount / Math.max(maxBookingCount, 1)) ** 2;
   const color = isToday ? 'onPrimary' : 'textPrimary';
   return (
     <Touchable
-      aria-label={t('day', {date: formatDate(date, 'long'), bookings: t('bookingTerms:bookingCount', {count: bookingCount})})}
+      aria-label={t('day', {
+        date: formatDate(date, 'long'),
+        bookings: t('bookingTerms:bookingCount', {count: bookingCount}),
+      })}
       onPress={() => openTab(navigation, 'Bookings', {date})}
       style={styles.cell}>
       <View style={[StyleSheet.absoluteFill, styles.tint, {opacity}]} />

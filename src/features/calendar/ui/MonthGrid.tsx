@@ -15,7 +15,12 @@ export function MonthGrid({month, renderDay}: MonthGridProps): ReactElement {
     <View style={styles.grid}>
       <View aria-hidden style={styles.week}>
         {getWeekDates(`${month}-01`).map(date => (
-          <AppText key={date} variant="caption" weight="medium" color="textSecondary" style={[styles.cell, styles.weekday]}>
+          <AppText
+            key={date}
+            variant="caption"
+            weight="medium"
+            color="textSecondary"
+            style={[styles.cell, styles.weekday]}>
             {formatDate(date, 'weekday').charAt(0)}
           </AppText>
         ))}

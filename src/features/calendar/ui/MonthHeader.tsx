@@ -30,8 +30,18 @@ export function MonthHeader({month, days, onChange}: MonthHeaderProps): ReactEle
           </AppText>
         )}
       </View>
-      <IconButton variant="tonal" icon={ChevronLeft} label={t('previousMonth')} onPress={() => onChange(addMonths(month, -1))} />
-      <IconButton variant="tonal" icon={ChevronRight} label={t('nextMonth')} onPress={() => onChange(addMonths(month, 1))} />
+      <IconButton
+        variant="tonal"
+        icon={ChevronLeft}
+        label={t('previousMonth')}
+        onPress={() => onChange(addMonths(month, -1))}
+      />
+      <IconButton
+        variant="tonal"
+        icon={ChevronRight}
+        label={t('nextMonth')}
+        onPress={() => onChange(addMonths(month, 1))}
+      />
     </View>
   );
 }

@@ -16,12 +16,24 @@ export function TodayCard({day}: {day: DayCounts}): ReactElement {
   const navigation = useAppNavigation();
   const legend = useStatusSeries()
     .filter(({key}) => day.statusCounts[key] > 0)
-    .map(series => ({...series, label: t('statusCount', {bookingCount: day.statusCounts[series.key], status: series.label.toLowerCase()})}));
+    .map(series => ({
+      ...series,
+      label: t('statusCount', {
+        bookingCount: day.statusCounts[series.key],
+        status: series.label.toLowerCase(),
+      }),
+    }));
   return (
     <Card style={styles.card}>
       <ListRow
-        title={t('day', {date: t('common:today'), bookings: t('bookingTerms:bookingCount', {count: day.bookingCount})})}
-        subtitle={joinParts(t('deliveryCount', {count: day.deliveryCount}), t('collectionCount', {count: day.collectionCount}))}
+        title={t('day', {
+          date: t('common:today'),
+          bookings: t('bookingTerms:bookingCount', {count: day.bookingCount}),
+        })}
+        subtitle={joinParts(
+          t('deliveryCount', {count: day.deliveryCount}),
+          t('collectionCount', {count: day.collectionCount}),
+        )}
         onPress={() => openTab(navigation, 'Bookings', {date: day.date})}
       />
       <StatusProportions statusCounts={day.statusCounts} />

@@ -18,7 +18,12 @@ export function useSetupSteps(summary: DispatchSummary, hasDepot: boolean): Setu
   return [
     {name: 'depot', icon: Warehouse, screen: 'CompanyDetails', isDone: hasDepot},
     {name: 'rateCard', icon: Receipt, screen: 'RateCards', isDone: Boolean(rateCards?.length)},
-    {name: 'vehicle', icon: Truck, screen: 'VehicleForm', isDone: summary.activeVehicleCount + summary.offlineVehicleCount > 0},
+    {
+      name: 'vehicle',
+      icon: Truck,
+      screen: 'VehicleForm',
+      isDone: summary.activeVehicleCount + summary.offlineVehicleCount > 0,
+    },
     {name: 'driver', icon: IdCard, screen: 'DriverForm', isDone: summary.driverCount > 0},
   ];
 }

@@ -16,8 +16,18 @@ export function DayHeadline({summary}: {summary: DispatchSummary}): ReactElement
   return (
     <HeadlinePanel>
       <View style={styles.figures}>
-        <HeadlineFigure label={t('bookingsToday')} value={summary.bookingCount} color="headerText" onPress={() => openTab(navigation, 'Bookings', {date})} />
-        <HeadlineFigure label={t('completed')} value={summary.completedCount} color="accent" onPress={() => openTab(navigation, 'Bookings', {date, status: 'delivered'})} />
+        <HeadlineFigure
+          label={t('bookingsToday')}
+          value={summary.bookingCount}
+          color="headerText"
+          onPress={() => openTab(navigation, 'Bookings', {date})}
+        />
+        <HeadlineFigure
+          label={t('completed')}
+          value={summary.completedCount}
+          color="accent"
+          onPress={() => openTab(navigation, 'Bookings', {date, status: 'delivered'})}
+        />
         <WeatherCard />
       </View>
       <StatusProportions isOnHeader statusCounts={summary.statusCounts} />

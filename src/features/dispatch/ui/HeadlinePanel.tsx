@@ -8,5 +8,15 @@ export function HeadlinePanel({children}: {children: ReactNode}): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  panel: {gap: 14, margin: -16, marginBottom: 4, paddingHorizontal: 16, paddingTop: 8, paddingBottom: 18, borderBottomLeftRadius: 24, borderBottomRightRadius: 24, backgroundColor: colors.headerBackground},
+  panel: {
+    gap: 14,
+    margin: -16,
+    marginBottom: 4,
+    paddingHorizontal: 16,
+    paddingTop: 8,
+    paddingBottom: 18,
+    borderBottomLeftRadius: 24,
+    borderBottomRightRadius: 24,
+    backgroundColor: colors.headerBackground,
+  },
 }));

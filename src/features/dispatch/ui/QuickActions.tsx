@@ -12,14 +12,36 @@ export function QuickActions({summary}: {summary: DispatchSummary}): ReactElemen
   const navigation = useAppNavigation();
 
   function openPendingBookings(): void {
-    openTab(navigation, 'Bookings', {date: summary.date, status: 'pending', isSelecting: summary.statusCounts.pending > 0});
+    openTab(navigation, 'Bookings', {
+      date: summary.date,
+      status: 'pending',
+      isSelecting: summary.statusCounts.pending > 0,
+    });
   }
 
   return (
     <View style={styles.actions}>
-      <Button isCompact icon={Plus} label={t('newBooking')} onPress={() => navigation.navigate('NewBooking')} style={styles.action} />
-      <Button isCompact variant="secondary" label={t('assignDrivers')} onPress={openPendingBookings} style={styles.action} />
-      <Button isCompact variant="secondary" label={t('reports')} onPress={() => navigation.navigate('Reports')} style={styles.action} />
+      <Button
+        isCompact
+        icon={Plus}
+        label={t('newBooking')}
+        onPress={() => navigation.navigate('NewBooking')}
+        style={styles.action}
+      />
+      <Button
+        isCompact
+        variant="secondary"
+        label={t('assignDrivers')}
+        onPress={openPendingBookings}
+        style={styles.action}
+      />
+      <Button
+        isCompact
+        variant="secondary"
+        label={t('reports')}
+        onPress={() => navigation.navigate('Reports')}
+        style={styles.action}
+      />
     </View>
   );
 }

@@ -12,7 +12,13 @@ import {ListRow} from '@/shared/ui/display/ListRow';
 import {ProgressBar} from '@/shared/ui/display/ProgressBar';
 import {useSetupSteps} from '../model/useSetupSteps';
 
-export function SetupChecklist({summary, hasDepot}: {summary: DispatchSummary; hasDepot: boolean}): ReactElement {
+export function SetupChecklist({
+  summary,
+  hasDepot,
+}: {
+  summary: DispatchSummary;
+  hasDepot: boolean;
+}): ReactElement {
   const {t} = useTranslation('dispatch', {keyPrefix: 'setup'});
   const navigation = useAppNavigation();
   const steps = useSetupSteps(summary, hasDepot);

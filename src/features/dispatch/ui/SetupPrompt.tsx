@@ -15,5 +15,9 @@ export function SetupPrompt({summary}: {summary: DispatchSummary}): ReactElement
   if (!company || (hasDepot && summary.driverCount > 0)) {
     return null;
   }
-  return isAdmin ? <SetupChecklist summary={summary} hasDepot={hasDepot} /> : <Notice tone="information" message={t('setup.askAdministrator')} />;
+  return isAdmin ? (
+    <SetupChecklist summary={summary} hasDepot={hasDepot} />
+  ) : (
+    <Notice tone="information" message={t('setup.askAdministrator')} />
+  );
 }

@@ -21,11 +21,18 @@ export function StatusOverviewCard({summary}: {summary: DispatchSummary}): React
       <CardHeader title={t('statusOverview')} />
       <View style={styles.grid}>
         {Object.values(BookingStatus).map(status => (
-          <Touchable key={status} onPress={() => openTab(navigation, 'Bookings', {date: summary.date, status})} style={[styles.cell, {backgroundColor: tones[STATUS_TONES[status]].fill}]}>
+          <Touchable
+            key={status}
+            onPress={() => openTab(navigation, 'Bookings', {date: summary.date, status})}
+            style={[styles.cell, {backgroundColor: tones[STATUS_TONES[status]].fill}]}>
             <AppText variant="screenTitle" tone={STATUS_TONES[status]}>
               {formatNumber(summary.statusCounts[status])}
             </AppText>
-            <AppText variant="caption" weight="medium" tone={STATUS_TONES[status]} maxFontSizeMultiplier={1.1}>
+            <AppText
+              variant="caption"
+              weight="medium"
+              tone={STATUS_TONES[status]}
+              maxFontSizeMultiplier={1.1}>
               {t(`bookingTerms:status.${status}`)}
             </AppText>
           </Touchable>

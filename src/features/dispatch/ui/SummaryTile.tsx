@@ -12,7 +12,11 @@ interface SummaryTileProps {
 
 export function SummaryTile({label, value, caption, onPress}: SummaryTileProps): ReactElement {
   return (
-    <Card variant="list" aria-label={`${label}, ${value}, ${caption}`} onPress={onPress} style={styles.tile}>
+    <Card
+      variant="list"
+      aria-label={`${label}, ${value}, ${caption}`}
+      onPress={onPress}
+      style={styles.tile}>
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>

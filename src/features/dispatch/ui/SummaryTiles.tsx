@@ -13,10 +13,25 @@ export function SummaryTiles({summary}: {summary: DispatchSummary}): ReactElemen
   const navigation = useAppNavigation();
   return (
     <View style={styles.tiles}>
-      <SummaryTile label={t('driversOnline')} value={formatNumber(summary.onlineDriverCount)} caption={t('driverTotal', {driverCount: summary.driverCount})} onPress={() => navigation.navigate('Drivers')} />
-      <SummaryTile label={t('vehiclesActive')} value={formatNumber(summary.activeVehicleCount)} caption={t('offlineVehicles', {vehicleCount: summary.offlineVehicleCount})} onPress={() => openTab(navigation, 'Vehicles')} />
+      <SummaryTile
+        label={t('driversOnline')}
+        value={formatNumber(summary.onlineDriverCount)}
+        caption={t('driverTotal', {driverCount: summary.driverCount})}
+        onPress={() => navigation.navigate('Drivers')}
+      />
+      <SummaryTile
+        label={t('vehiclesActive')}
+        value={formatNumber(summary.activeVehicleCount)}
+        caption={t('offlineVehicles', {vehicleCount: summary.offlineVehicleCount})}
+        onPress={() => openTab(navigation, 'Vehicles')}
+      />
       {summary.earnings !== undefined && (
-        <SummaryTile label={t('earnings')} value={formatWholeDollars(summary.earnings)} caption={t('earningsPeriod')} onPress={() => openTab(navigation, 'Bookings', {date: summary.date, status: 'delivered'})} />
+        <SummaryTile
+          label={t('earnings')}
+          value={formatWholeDollars(summary.earnings)}
+          caption={t('earningsPeriod')}
+          onPress={() => openTab(navigation, 'Bookings', {date: summary.date, status: 'delivered'})}
+        />
       )}
     </View>
   );

@@ -31,5 +31,16 @@ export function WeatherCard(): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  card: {flexShrink: 1, width: 124, minWidth: 96, minHeight: 76, justifyContent: 'center', marginLeft: 'auto', paddingHorizontal: 12, paddingVertical: 8, borderRadius: 16, backgroundColor: colors.headerSurface},
+  card: {
+    flexShrink: 1,
+    width: 124,
+    minWidth: 96,
+    minHeight: 76,
+    justifyContent: 'center',
+    marginLeft: 'auto',
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: 16,
+    backgroundColor: colors.headerSurface,
+  },
 }));

@@ -14,7 +14,9 @@ export function WeatherValues({weather}: {weather: LocalWeather}): ReactElement 
   const Icon = getWeatherIcon(weather);
   const conditionLabel = condition ? t(`conditions.${condition}`) : t('title');
   const forecast = joinParts(
-    minTemperature !== null && maxTemperature !== null && t('range', {min: Math.round(minTemperature), max: Math.round(maxTemperature)}),
+    minTemperature !== null &&
+      maxTemperature !== null &&
+      t('range', {min: Math.round(minTemperature), max: Math.round(maxTemperature)}),
     rainChancePct !== null && t('rainChance', {percentage: Math.round(rainChancePct)}),
   );
   return (

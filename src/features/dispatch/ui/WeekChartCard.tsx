@@ -25,7 +25,9 @@ export function WeekChartCard({summary}: {summary: DispatchSummary}): ReactEleme
         title={t('lastSevenDays')}
         trailing={
           <AppText variant="caption" color="textSecondary">
-            {t('bookingTerms:bookingCount', {count: sumBy(summary.lastSevenDays, day => day.bookingCount)})}
+            {t('bookingTerms:bookingCount', {
+              count: sumBy(summary.lastSevenDays, day => day.bookingCount),
+            })}
           </AppText>
         }
       />

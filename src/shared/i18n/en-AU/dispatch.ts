@@ -1,3 +1,49 @@
-export const dispatch = {} as const;
+export const dispatch = {
+  title: 'Dispatch',
+  searchBookings: 'Search bookings',
+  bookingsToday: 'Today’s bookings',
+  completed: 'Completed',
+  driversOnline: 'Drivers online',
+  driverTotal: 'of {{driverCount}}',
+  vehiclesActive: 'Vehicles active',
+  offlineVehicles: '{{vehicleCount}} offline',
+  earnings: 'Earnings',
+  earningsPeriod: 'today',
+  newBooking: 'New booking',
+  assignDrivers: 'Assign drivers',
+  reports: 'Reports',
+  statusOverview: 'Today by status',
+  lastSevenDays: 'Last 7 days',
+  weather: {
+    title: 'Weather',
+    unavailable: 'Unavailable',
+    temperature: '{{degrees}}°',
+    range: '{{min}}–{{max}}°',
+    rainChance: 'Rain {{percentage}}%',
+    conditions: {
+      clear: 'Clear',
+      partly_cloudy: 'Partly cloudy',
+      overcast: 'Overcast',
+      fog: 'Fog',
+      drizzle: 'Drizzle',
+      rain: 'Rain',
+      showers: 'Showers',
+      snow: 'Snow',
+      thunderstorm: 'Thunderstorm',
+    },
+  },
+  setup: {
+    title: 'Set up your company',
+    progress: '{{doneCount}} of {{stepCount}} done',
+    done: 'Done',
+    askAdministrator: 'An administrator still needs to set the depot and add the first driver.',
+    depot: {title: 'Set the depot', description: 'Where routes start'},
+    rateCard: {title: 'Add a rate card', description: 'Prices business bookings'},
+    driver: {title: 'Add a driver', description: 'To assign bookings to'},
+    vehicle: {title: 'Add a vehicle', description: 'For loads and tracking'},
+  },
+} as const;
 
-export const dispatchErrors = {} as const;
+export const dispatchErrors = {
+  weather_unavailable: 'The weather is unavailable right now.',
+} as const;

@@ -16,12 +16,20 @@ interface BarChartProps {
 }
 
 /** Stacked columns with axes and a legend. Tapping a column puts its values in the legend. */
-export function BarChart({series, columns, formatValue = formatNumber, formatTick = formatValue}: BarChartProps): ReactElement {
+export function BarChart({
+  series,
+  columns,
+  formatValue = formatNumber,
+  formatTick = formatValue,
+}: BarChartProps): ReactElement {
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const selectedColumn = columns.find(column => column.key === selectedKey);
 
   function listValues({values}: BarColumn): ChartSeries[] {
-    return series.map(entry => ({...entry, label: `${entry.label} ${formatValue(values[entry.key] ?? 0)}`}));
+    return series.map(entry => ({
+      ...entry,
+      label: `${entry.label} ${formatValue(values[entry.key] ?? 0)}`,
+    }));
   }
 
   return (
@@ -31,7 +39,9 @@ export function BarChart({series, columns, formatValue = formatNumber, formatTic
         columns={columns}
         selectedKey={selectedColumn?.key}
         formatTick={formatTick}
-        describeColumn={column => [column.title, ...listValues(column).map(entry => entry.label)].join(', ')}
+        describeColumn={column =>
+          [column.title, ...listValues(column).map(entry => entry.label)].join(', ')
+        }
         onColumnPress={key => setSelectedKey(key === selectedKey ? null : key)}
       />
       {selectedColumn && <AppText variant="label">{selectedColumn.title}</AppText>}

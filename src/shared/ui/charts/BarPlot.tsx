@@ -39,11 +39,21 @@ function estimateWidestText(texts: string[]): number {
   return Math.max(1, ...texts.map(text => text.length)) * CHARACTER_WIDTH;
 }
 
-export function BarPlot({series, columns, selectedKey, formatTick, describeColumn, onColumnPress}: BarPlotProps): ReactElement {
+export function BarPlot({
+  series,
+  columns,
+  selectedKey,
+  formatTick,
+  describeColumn,
+  onColumnPress,
+}: BarPlotProps): ReactElement {
   const colors = useColors();
   const [width, setWidth] = useState(0);
 
-  const maxTotal = Math.max(1, ...columns.map(({values}) => sumBy(series, ({key}) => values[key] ?? 0)));
+  const maxTotal = Math.max(
+    1,
+    ...columns.map(({values}) => sumBy(series, ({key}) => values[key] ?? 0)),
+  );
   const toY = scaleLinear([0, maxTotal], [PLOT_BOTTOM, PLOT_TOP]).nice(3);
   const ticks = toY.ticks(3).filter(Number.isInteger);
   const plotLeft = estimateWidestText(ticks.map(tick => formatTick(tick))) + 8;
@@ -58,7 +68,11 @@ export function BarPlot({series, columns, selectedKey, formatTick, describeColum
         {ticks.map(tick => (
           <G key={tick}>
             <Line x1={plotLeft} x2={width} y1={toY(tick)} y2={toY(tick)} stroke={colors.outline} />
-            <Text {...fontWeights.regular} fontSize={FONT_SIZE} y={toY(tick) + 4} fill={colors.textSecondary}>
+            <Text
+              {...fontWeights.regular}
+              fontSize={FONT_SIZE}
+              y={toY(tick) + 4}
+              fill={colors.textSecondary}>
               {formatTick(tick)}
             </Text>
           </G>
@@ -68,7 +82,14 @@ export function BarPlot({series, columns, selectedKey, formatTick, describeColum
           const isLabelled = (columns.length - 1 - index) % labelInterval === 0;
           return (
             <G key={key}>
-              <StackedColumn series={series} values={values} x={centre - barWidth / 2} width={barWidth} toY={toY} isDimmed={selectedKey !== undefined && selectedKey !== key} />
+              <StackedColumn
+                series={series}
+                values={values}
+                x={centre - barWidth / 2}
+                width={barWidth}
+                toY={toY}
+                isDimmed={selectedKey !== undefined && selectedKey !== key}
+              />
               {isLabelled && (
                 <Text
                   {...fontWeights[isEmphasised ? 'bold' : 'regular']}
@@ -86,7 +107,13 @@ export function BarPlot({series, columns, selectedKey, formatTick, describeColum
       </Svg>
       <View style={[styles.targets, {left: plotLeft}]}>
         {columns.map(column => (
-          <Pressable key={column.key} role="button" aria-label={describeColumn(column)} onPress={() => onColumnPress(column.key)} style={styles.target} />
+          <Pressable
+            key={column.key}
+            role="button"
+            aria-label={describeColumn(column)}
+            onPress={() => onColumnPress(column.key)}
+            style={styles.target}
+          />
         ))}
       </View>
     </View>

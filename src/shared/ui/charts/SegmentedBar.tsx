@@ -9,10 +9,18 @@ interface SegmentedBarProps {
 }
 
 /** One horizontal bar divided in proportion to the values. */
-export function SegmentedBar({segments, emptyColor, accessibilityLabel}: SegmentedBarProps): ReactElement {
+export function SegmentedBar({
+  segments,
+  emptyColor,
+  accessibilityLabel,
+}: SegmentedBarProps): ReactElement {
   const visibleSegments = segments.filter(segment => segment.value > 0);
   return (
-    <View accessible role="img" aria-label={accessibilityLabel} style={[styles.bar, visibleSegments.length === 0 && {backgroundColor: emptyColor}]}>
+    <View
+      accessible
+      role="img"
+      aria-label={accessibilityLabel}
+      style={[styles.bar, visibleSegments.length === 0 && {backgroundColor: emptyColor}]}>
       {visibleSegments.map(({key, value, color}) => (
         <View key={key} style={[styles.segment, {flex: value, backgroundColor: color}]} />
       ))}

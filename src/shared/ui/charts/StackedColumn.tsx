@@ -15,7 +15,14 @@ interface StackedColumnProps {
   isDimmed: boolean;
 }
 
-export function StackedColumn({series, values, x, width, toY, isDimmed}: StackedColumnProps): ReactElement {
+export function StackedColumn({
+  series,
+  values,
+  x,
+  width,
+  toY,
+  isDimmed,
+}: StackedColumnProps): ReactElement {
   const segments: ReactElement[] = [];
   let total = 0;
   for (const {key, color} of series) {
@@ -23,7 +30,17 @@ export function StackedColumn({series, values, x, width, toY, isDimmed}: Stacked
     if (value > 0) {
       const top = toY(total + value);
       const height = Math.max(toY(total) - top - SEGMENT_GAP, MIN_SEGMENT_HEIGHT);
-      segments.push(<Rect key={key} x={x} y={top} width={width} height={height} rx={Math.min(3, width / 3, height / 2)} fill={color} />);
+      segments.push(
+        <Rect
+          key={key}
+          x={x}
+          y={top}
+          width={width}
+          height={height}
+          rx={Math.min(3, width / 3, height / 2)}
+          fill={color}
+        />,
+      );
       total += value;
     }
   }

@@ -1,3 +1,0 @@
-import type {DeviceLocation} from '@/shared/services/DeviceLocation';
-
-export const deviceLocation: DeviceLocation = {};
