@@ -9,3 +9,7 @@ export const STATUS_TONES: Record<BookingStatus, Tone> = {
   failed: 'danger',
   cancelled: 'neutral',
 };
+
+export function isFinalStatus(status: BookingStatus): boolean {
+  return status === 'delivered' || status === 'failed' || status === 'cancelled';
+}
