@@ -1,5 +1,8 @@
 import type {Coordinates} from '../../lib/geo.ts';
 
+/** A point further than this from any road is refused. */
+export const MAX_ROAD_DISTANCE_METRES = 400;
+
 export type RoutingPriority = 'interactive' | 'background';
 
 export interface RoutingOptions {
@@ -22,6 +25,8 @@ export interface TracePoint extends Coordinates {
 
 /** Road distances, times and paths. Every failure is a RoutingError. */
 export interface RoutingEngine {
+  /** True if computing a matrix is faster than reading a stored one. */
+  hasFastMatrix?: boolean;
   getLeg(from: Coordinates, to: Coordinates, options: RoutingOptions): Promise<Leg>;
   /** Returns one row per source and one cell per target. A cell is null if there is no path. */
   getMatrix(
@@ -51,4 +56,13 @@ export class RoutingError extends Error {
     this.code = code;
     this.point = options.point;
   }
+}
+
+export function createNoRoadNearbyError(point: Coordinates): RoutingError {
+  const message = `No road within ${MAX_ROAD_DISTANCE_METRES} m of ${point.lat}, ${point.lng}`;
+  return new RoutingError('no_road_nearby', message, {point});
+}
+
+export function isUnroutable(error: unknown): boolean {
+  return error instanceof RoutingError && error.code === 'no_road_path';
 }
