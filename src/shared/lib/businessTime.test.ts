@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {addDays, getWeekDates, toBusinessDate, toBusinessTime, toInstant} from './businessTime';
 
 const HOUR_MS = 3_600_000;

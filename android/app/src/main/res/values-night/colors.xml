@@ -1,0 +1,3 @@
+<resources>
+  <color name="colorAccent">#62C6DA</color>
+</resources>
