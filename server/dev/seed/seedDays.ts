@@ -7,6 +7,7 @@ import {createRandom} from './random.ts';
 import {loadBookingSources, seedBookings} from './seedBookings.ts';
 import {seedCancellations} from './seedCancellations.ts';
 import {seedOutcomes} from './seedOutcomes.ts';
+import {seedRoutes} from './seedRoutes.ts';
 import {seedRuns} from './seedRuns.ts';
 
 const PAST_DAY_COUNT = 45;
@@ -52,7 +53,7 @@ export async function seedDays(dependencies: Dependencies): Promise<void> {
   const days = await database.select().from(seededDays).orderBy(seededDays.date);
   for (const {date, bookingIds, hasRuns} of days.filter(day => day.date <= today)) {
     if (!hasRuns) {
-      await seedRuns(dependencies, date, bookingIds);
+      await seedRoutes(dependencies, date, await seedRuns(dependencies, date, bookingIds));
       await database.update(seededDays).set({hasRuns: true}).where(eq(seededDays.date, date));
     }
     await seedOutcomes(dependencies, date, bookingIds);

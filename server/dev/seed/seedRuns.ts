@@ -1,8 +1,9 @@
-import {and, eq, inArray} from 'drizzle-orm';
+import {and, eq, inArray, notInArray} from 'drizzle-orm';
 import {clamp} from 'es-toolkit';
 import type {Dependencies} from '../../src/dependencies.ts';
 import {bookingEvents, bookings} from '../../src/features/bookings/tables.ts';
 import {drivers} from '../../src/features/drivers/tables.ts';
+import {routeStops} from '../../src/features/routes/tables.ts';
 import {vehicles} from '../../src/features/vehicles/tables.ts';
 import {
   addDays,
@@ -34,6 +35,10 @@ export async function seedRuns(
   date: string,
   bookingIds: string[],
 ): Promise<Run[]> {
+  const routedBookingIds = database
+    .select({id: routeStops.bookingId})
+    .from(routeStops)
+    .where(inArray(routeStops.bookingId, bookingIds));
   const pendingBookings = await database
     .select()
     .from(bookings)
@@ -42,6 +47,7 @@ export async function seedRuns(
         inArray(bookings.id, bookingIds),
         eq(bookings.status, 'pending'),
         eq(bookings.deliveryDate, date),
+        notInArray(bookings.id, routedBookingIds),
       ),
     )
     .orderBy(bookings.ref);

@@ -1,11 +1,14 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ComponentProps, ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {ScrollView} from 'react-native-gesture-handler';
 
+type ScrollRowProps = Pick<ComponentProps<typeof ScrollView>, 'ref' | 'children'>;
+
 /** A full-width row of chips or compact buttons that scrolls sideways. */
-export function ScrollRow({children}: {children: ReactNode}): ReactElement {
+export function ScrollRow({ref, children}: ScrollRowProps): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
