@@ -1,0 +1,71 @@
+import writeXlsxFile, {type Cell} from 'write-excel-file/node';
+import {toMinuteOfDay} from '../lib/businessTime.ts';
+import {PALETTE} from './palette.ts';
+
+const MINUTES_PER_DAY = 24 * 60;
+
+/** `money` takes cents, `percent` a fraction of 1, `date` YYYY-MM-DD and `time` HH:mm. */
+type ColumnType = 'text' | 'integer' | 'decimal' | 'money' | 'percent' | 'date' | 'time';
+
+export interface WorkbookColumn<Row> {
+  header: string;
+  /** In characters. */
+  width: number;
+  type: ColumnType;
+  getValue: (row: Row) => string | number | null | undefined;
+}
+
+interface Workbook<Row> {
+  /** At most 31 characters, and none of []/\:*? */
+  sheetName: string;
+  columns: WorkbookColumn<Row>[];
+  rows: Row[];
+}
+
+function buildCell<Row>({type, getValue}: WorkbookColumn<Row>, row: Row): Cell {
+  const value = getValue(row) ?? '';
+  if (value === '') {
+    return null;
+  }
+  const style = {alignVertical: 'top'} as const;
+  switch (type) {
+    case 'text':
+      // The Text format keeps a value such as =1+1 literal even after someone edits the cell.
+      return {...style, type: String, value: String(value), format: '@', wrap: true};
+    case 'integer':
+      return {...style, value: Number(value), format: '#,##0'};
+    case 'decimal':
+      return {...style, value: Number(value), format: '#,##0.0##'};
+    case 'money':
+      return {...style, value: Number(value) / 100, format: '$#,##0.00'};
+    case 'percent':
+      return {...style, value: Number(value), format: '0.0%'};
+    case 'date':
+      return {...style, value: new Date(value), format: 'dd/mm/yyyy'};
+    case 'time':
+      return {...style, value: toMinuteOfDay(String(value)) / MINUTES_PER_DAY, format: 'hh:mm'};
+  }
+}
+
+function buildHeaderCell<Row>({header}: WorkbookColumn<Row>): Cell {
+  return {
+    value: header,
+    height: 24,
+    alignVertical: 'center',
+    fontWeight: 'bold',
+    textColor: PALETTE.onBrand,
+    backgroundColor: PALETTE.brand,
+  };
+}
+
+/** Writes an Excel file of one sheet: a frozen header row with filters, then `rows` as typed cells. */
+export function writeWorkbook<Row>({sheetName, columns, rows}: Workbook<Row>): Promise<Buffer> {
+  const dataRows = rows.map(row => columns.map(column => buildCell(column, row)));
+  return writeXlsxFile([columns.map(buildHeaderCell), ...dataRows], {
+    sheet: sheetName,
+    columns: columns.map(({width}) => ({width})),
+    orientation: 'landscape',
+    stickyRowsCount: 1,
+    autoFilter: true,
+  }).toBuffer();
+}
