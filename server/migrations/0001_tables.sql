@@ -9,6 +9,8 @@ CREATE TYPE "public"."participant_type" AS ENUM('driver', 'staff', 'customer');-
 CREATE TYPE "public"."employment_type" AS ENUM('full_time', 'part_time', 'casual', 'contractor');--> statement-breakpoint
 CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."stop_kind" AS ENUM('pickup', 'dropoff');--> statement-breakpoint
+CREATE TYPE "public"."sms_failure_reason" AS ENUM('not_mobile', 'not_configured', 'carrier_unavailable', 'rejected', 'unconfirmed');--> statement-breakpoint
+CREATE TYPE "public"."sms_status" AS ENUM('queued', 'sent', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."staff_role" AS ENUM('admin', 'dispatcher');--> statement-breakpoint
 CREATE SEQUENCE "public"."booking_ref_sequence" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 10001 CACHE 1;--> statement-breakpoint
 CREATE TABLE "attachments" (
@@ -270,6 +272,25 @@ CREATE TABLE "routes" (
 	CONSTRAINT "routes_jockey" CHECK ("routes"."jockey_id" <> "routes"."driver_id")
 );
 --> statement-breakpoint
+CREATE TABLE "sms_logs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "sms_logs_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"batch_id" uuid NOT NULL,
+	"route_id" uuid NOT NULL,
+	"stop_id" uuid NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"to" text NOT NULL,
+	"body" text NOT NULL,
+	"status" "sms_status" NOT NULL,
+	"failure_reason" "sms_failure_reason",
+	"provider_id" text,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"submitted_at" timestamp (3) with time zone,
+	CONSTRAINT "sms_logs_batch_stop_unique" UNIQUE("batch_id","stop_id"),
+	CONSTRAINT "sms_logs_failure_reason" CHECK (("sms_logs"."status" = 'failed') = ("sms_logs"."failure_reason" is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "staff_users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
@@ -366,6 +387,8 @@ ALTER TABLE "route_stops" ADD CONSTRAINT "route_stops_booking_id_bookings_id_fk"
 ALTER TABLE "routes" ADD CONSTRAINT "routes_driver_id_drivers_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."drivers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routes" ADD CONSTRAINT "routes_jockey_id_drivers_id_fk" FOREIGN KEY ("jockey_id") REFERENCES "public"."drivers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routes" ADD CONSTRAINT "routes_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sms_logs" ADD CONSTRAINT "sms_logs_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sms_logs" ADD CONSTRAINT "sms_logs_created_by_staff_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."staff_users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "position_pings" ADD CONSTRAINT "position_pings_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicle_ratings" ADD CONSTRAINT "vehicle_ratings_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicle_states" ADD CONSTRAINT "vehicle_states_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -397,6 +420,8 @@ CREATE INDEX "streets_position_index" ON "streets" USING gist (point("lng", "lat
 CREATE INDEX "route_stops_route_index" ON "route_stops" USING btree ("route_id","seq");--> statement-breakpoint
 CREATE INDEX "routes_date_index" ON "routes" USING btree ("date");--> statement-breakpoint
 CREATE INDEX "routes_driver_index" ON "routes" USING btree ("driver_id","date");--> statement-breakpoint
+CREATE INDEX "sms_logs_route_index" ON "sms_logs" USING btree ("route_id");--> statement-breakpoint
+CREATE INDEX "sms_logs_booking_index" ON "sms_logs" USING btree ("booking_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "staff_users_email_unique" ON "staff_users" USING btree (lower("email"));--> statement-breakpoint
 CREATE INDEX "road_legs_expiry_index" ON "road_legs" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "travel_times_expiry_index" ON "travel_times" USING btree ("expires_at");--> statement-breakpoint

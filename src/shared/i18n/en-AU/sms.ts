@@ -1,3 +1,70 @@
-export const sms = {} as const;
+export const sms = {
+  title: 'Send SMS',
+  selectedStops_one: '{{count}} stop selected',
+  selectedStops_other: '{{count}} stops selected',
+  templates: {
+    onTheWay: {
+      name: 'On the way',
+      body: 'Hi {name}, your driver is on the way for booking {reference}. Estimated arrival: {eta}. {company}',
+    },
+    reminder: {
+      name: 'Reminder',
+      body: 'Hi {name}, booking {reference} is scheduled for {date}, time {window}. Please make sure someone is there. {company}',
+    },
+    runningLate: {
+      name: 'Running late',
+      body: 'Hi {name}, sorry, we’re running late for booking {reference}. New estimated arrival: {eta}. {company}',
+    },
+    missedYou: {
+      name: 'Missed you',
+      body: 'Hi {name}, we missed you for booking {reference}. Please call us to arrange another time. {company}',
+    },
+  },
+  ownText: 'Own text',
+  message: 'Message',
+  messagePlaceholder: 'Write your message',
+  messageRequired: 'Write a message or choose a template',
+  placeholders: {
+    name: 'Name',
+    reference: 'Reference',
+    window: 'Window',
+    eta: 'ETA',
+    date: 'Date',
+    company: 'Company',
+  },
+  insertPlaceholder: 'Insert {{name}}',
+  preview: 'Preview',
+  previewEmpty: 'What the customer receives appears here.',
+  characterCount_one: '{{count}} character',
+  characterCount_other: '{{count}} characters',
+  segmentCount_one: '{{count}} segment',
+  segmentCount_other: '{{count}} segments',
+  totalSegmentCount: '{{count}} in all',
+  excludedStops_one: 'Stop {{numbers}} won’t get it: {{reason}}.',
+  excludedStops_other: 'Stops {{numbers}} won’t get it: {{reason}}.',
+  send: 'Send',
+  sendCount_one: 'Send {{count}} message',
+  sendCount_other: 'Send {{count}} messages',
+  sending_zero: 'No messages sent',
+  sending_one: 'Sending {{count}} message',
+  sending_other: 'Sending {{count}} messages',
+  failedCount: '{{count}} failed',
+  status: {queued: 'SMS queued', sent: 'SMS sent {{time}}', failed: 'SMS failed: {{reason}}'},
+  reasons: {
+    not_mobile: 'no Australian mobile',
+    not_configured: 'SMS isn’t set up for your company',
+    carrier_unavailable: 'couldn’t reach the carrier',
+    rejected: 'the carrier refused it',
+    unconfirmed: 'not confirmed, but it may have arrived',
+    no_customer: 'no customer there',
+    same_booking: 'the booking’s other stop gets it',
+    stop_finished: 'already done, so there’s no ETA',
+  },
+} as const;
 
-export const smsErrors = {} as const;
+export const smsErrors = {
+  sms_stop_not_found: 'One of these stops has left the route. Select the stops again.',
+  sms_too_long: 'That’s more than 10 segments. Shorten the message.',
+  unknown_placeholder:
+    'Only {name}, {reference}, {window}, {eta}, {date} and {company} can go in braces.',
+} as const;

@@ -1,0 +1,25 @@
+import {parsePhoneNumberFromString} from 'libphonenumber-js/max';
+import {DateTime} from 'luxon';
+
+const moneyFormat = new Intl.NumberFormat('en-AU', {style: 'currency', currency: 'AUD'});
+const quantityFormat = new Intl.NumberFormat('en-AU', {maximumFractionDigits: 3});
+
+export function formatMoney(cents: number): string {
+  return moneyFormat.format(cents / 100);
+}
+
+/** Formats as 1,250.5 kg, with a non-breaking space. */
+export function formatQuantity(value: number, unit: string): string {
+  return `${quantityFormat.format(value)}\u00A0${unit}`;
+}
+
+/** Formats `date` (YYYY-MM-DD) with Luxon's `format` tokens. */
+export function formatDate(date: string, format: string): string {
+  return DateTime.fromISO(date, {zone: 'utc', locale: 'en-AU'}).toFormat(format);
+}
+
+/** Formats an E.164 number as it is dialled in Australia. */
+export function formatPhone(number: string): string {
+  const format = number.startsWith('+61') ? 'NATIONAL' : 'INTERNATIONAL';
+  return parsePhoneNumberFromString(number)?.format(format) ?? number;
+}
