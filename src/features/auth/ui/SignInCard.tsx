@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {hasErrorCode} from '@/shared/api/ApiError';
+import {BIOMETRIC_ICONS} from '@/entities/biometrics/biometricIcons';
 import {getErrorCodeMessage} from '@/shared/api/getErrorMessage';
 import {FormPasswordField} from '@/shared/forms/FormPasswordField';
 import {FormTextField} from '@/shared/forms/FormTextField';
@@ -9,20 +9,19 @@ import {useSessionStore} from '@/shared/session/sessionStore';
 import {AppText} from '@/shared/ui/AppText';
 import {Button} from '@/shared/ui/buttons/Button';
 import {Card} from '@/shared/ui/display/Card';
-import {ErrorNotice} from '@/shared/ui/feedback/ErrorNotice';
 import {Notice} from '@/shared/ui/feedback/Notice';
 import {useSignInForm} from '../model/useSignInForm';
 
 export function SignInCard(): ReactElement {
   const {t} = useTranslation('auth');
-  const {form, error, submit} = useSignInForm();
+  const {form, failure, submit, biometricOption} = useSignInForm();
   const hasExpired = useSessionStore(state => state.hasExpired);
   return (
     <Card style={styles.card}>
       <AppText role="heading" variant="metric">
         {t('signIn')}
       </AppText>
-      {hasExpired && <Notice tone="information" message={getErrorCodeMessage('unauthenticated')} />}
+      {hasExpired && !failure && <Notice tone="information" message={getErrorCodeMessage('unauthenticated')} />}
       <FormTextField
         control={form.control}
         name="email"
@@ -41,11 +40,20 @@ export function SignInCard(): ReactElement {
         label={t('password')}
         autoComplete="current-password"
         returnKeyType="go"
-        isInvalid={hasErrorCode(error, 'invalid_credentials') || undefined}
+        isInvalid={failure?.isPasswordWrong || undefined}
         onSubmitEditing={submit}
       />
-      <ErrorNotice error={error} />
+      {failure && <Notice tone="danger" message={failure.message} />}
       <Button label={t('signIn')} isLoading={form.formState.isSubmitting} onPress={submit} />
+      {biometricOption && (
+        <Button
+          variant="secondary"
+          icon={BIOMETRIC_ICONS[biometricOption.method]}
+          label={t('biometrics.action', {method: t(`biometrics.methods.${biometricOption.method}`)})}
+          isLoading={biometricOption.isSigningIn}
+          onPress={biometricOption.signIn}
+        />
+      )}
     </Card>
   );
 }

@@ -5,6 +5,14 @@ export const auth = {
   password: 'Password',
   emailRequired: 'Enter your email',
   passwordRequired: 'Enter your password',
+  passwordLength: 'Use at least {{minLength}} characters',
+  biometrics: {
+    methods: {faceId: 'Face ID', touchId: 'Touch ID', generic: 'fingerprint or face'},
+    action: 'Use {{method}}',
+    prompt: 'Sign in as {{email}}',
+    usePassword: 'Use password',
+    notRecognised: 'Your phone couldn’t confirm it’s you. Try again, or use your password.',
+  },
   accountsNote: 'Accounts are issued by your administrator.',
 } as const;
 
