@@ -14,7 +14,7 @@ export const settings = {
     addresses: {
       title: 'Addresses',
       credit:
-        'Developed using G-NAF Core © Geoscape Australia, under the Open G-NAF Core End User Licence Agreement',
+        'Incorporates or developed using G-NAF Core © Geoscape Australia, under the Open G-NAF Core End User Licence Agreement',
     },
     weather: {title: 'Weather', credit: 'Weather data by Open-Meteo.com, under CC BY 4.0'},
   },
