@@ -25,7 +25,10 @@ test('an administrator issues an account and the dispatcher signs in', async ({a
 });
 
 test('a dispatcher whose account is disabled returns to sign-in', async ({api, app, page}) => {
-  const {id, updatedAt} = await api.post<{id: string; updatedAt: string}>('/staff', {...TEST_LOGINS.dispatcher, password: TEST_PASSWORD});
+  const {id, updatedAt} = await api.post<{id: string; updatedAt: string}>('/staff', {
+    ...TEST_LOGINS.dispatcher,
+    password: TEST_PASSWORD,
+  });
   await app.signIn(TEST_LOGINS.dispatcher.email);
 
   await api.patch(`/staff/${id}`, {active: false, updatedAt});

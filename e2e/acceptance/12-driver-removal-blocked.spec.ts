@@ -2,7 +2,11 @@ import {getVisibleText, openDrawerEntry, pressButton} from '../support/actions';
 import {expect, test} from '../support/fixtures';
 import {createBooking, createDriver, saveCompany} from '../support/records';
 
-test('acceptance check 12: removing a driver with a future assignment is blocked', async ({api, app, page}) => {
+test('acceptance check 12: removing a driver with a future assignment is blocked', async ({
+  api,
+  app,
+  page,
+}) => {
   await saveCompany(api);
   const driver = await createDriver(api);
   const booking = await createBooking(api, {deliveryDate: '2027-01-15'});

@@ -26,7 +26,10 @@ test('company details', async ({app, page}) => {
   await page.getByRole('searchbox').fill(DEMO_ADDRESSES.newtown);
   await expect(page.getByRole('button', {name: /^46 King Street/}).first()).toBeVisible();
   await captureScreen(page, 'company-depot-search');
-  await page.getByRole('button', {name: /^46 King Street/}).first().click();
+  await page
+    .getByRole('button', {name: /^46 King Street/})
+    .first()
+    .click();
   await captureScreen(page, 'company-depot-moved');
 });
 

@@ -16,14 +16,14 @@ it.each([
   expect(await biometrics.getMethod()).toBe(expectedMethod);
 });
 
-it.each([
-  'BIOMETRIC_ERROR_NONE_ENROLLED',
-  'User has denied the use of biometry for this app.',
-])('reports no method for "%s"', async error => {
-  library.isSensorAvailable.mockResolvedValue({available: false, error});
+it.each(['BIOMETRIC_ERROR_NONE_ENROLLED', 'User has denied the use of biometry for this app.'])(
+  'reports no method for "%s"',
+  async error => {
+    library.isSensorAvailable.mockResolvedValue({available: false, error});
 
-  expect(await biometrics.getMethod()).toBeNull();
-});
+    expect(await biometrics.getMethod()).toBeNull();
+  },
+);
 
 it('signs the payload behind the given prompt', async () => {
   library.createSignature.mockResolvedValue({success: true, signature: 'c2lnbmVk'});

@@ -44,7 +44,9 @@ it('signs in with the signed challenge', async () => {
 });
 
 it('shows no error after a cancellation', async () => {
-  const signPayload = jest.spyOn(services.biometrics, 'signPayload').mockResolvedValue({status: 'cancelled'});
+  const signPayload = jest
+    .spyOn(services.biometrics, 'signPayload')
+    .mockResolvedValue({status: 'cancelled'});
   await renderEnrolledApp();
 
   await pressButton('Use Face ID');

@@ -3,7 +3,12 @@ import {buildStaffUser} from '../../../dev/fake-api/responses/company';
 import {fillField, openDrawerEntry, pressButton, renderApp} from '../../../test/renderApp';
 import {api} from '../../../test/testEnvironment';
 
-const dispatcher = buildStaffUser({id: 'staff-2', name: 'Sam Reid', email: 'sam@example.com', role: 'dispatcher'});
+const dispatcher = buildStaffUser({
+  id: 'staff-2',
+  name: 'Sam Reid',
+  email: 'sam@example.com',
+  role: 'dispatcher',
+});
 
 beforeEach(async () => {
   api.setResponse('GET /staff', {items: [buildStaffUser(), dispatcher]});
@@ -19,7 +24,9 @@ it('disables an account after confirmation', async () => {
   await pressButton('Disable');
   await screen.findByText('Sam Reid can no longer sign in');
 
-  expect(api.getRequests('PATCH /staff/staff-2')).toMatchObject([{body: {active: false, updatedAt: dispatcher.updatedAt}}]);
+  expect(api.getRequests('PATCH /staff/staff-2')).toMatchObject([
+    {body: {active: false, updatedAt: dispatcher.updatedAt}},
+  ]);
 });
 
 it('does not offer to disable the signed-in account', async () => {
@@ -38,7 +45,9 @@ it('sends a reset password with its spaces', async () => {
   await pressButton('Reset password');
   await screen.findByText('Password reset for Sam Reid');
 
-  expect(api.getRequests('POST /staff/staff-2/password')).toMatchObject([{body: {password: ' a new passphrase '}}]);
+  expect(api.getRequests('POST /staff/staff-2/password')).toMatchObject([
+    {body: {password: ' a new passphrase '}},
+  ]);
 });
 
 it('shows an email in use on its field', async () => {

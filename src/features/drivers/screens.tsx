@@ -7,6 +7,10 @@ export const driverScreens = (
   <>
     <RootStack.Screen name="Drivers" component={DriversScreen} />
     <RootStack.Screen name="DriverProfile" component={DriverProfileScreen} />
-    <RootStack.Screen name="DriverForm" component={DriverFormScreen} options={FORM_SCREEN_OPTIONS} />
+    <RootStack.Screen
+      name="DriverForm"
+      component={DriverFormScreen}
+      options={FORM_SCREEN_OPTIONS}
+    />
   </>
 );

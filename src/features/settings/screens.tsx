@@ -5,6 +5,10 @@ import {SettingsScreen} from './ui/SettingsScreen';
 export const settingsScreens = (
   <>
     <RootStack.Screen name="Settings" component={SettingsScreen} />
-    <RootStack.Screen name="ChangePassword" component={ChangePasswordScreen} options={FORM_SCREEN_OPTIONS} />
+    <RootStack.Screen
+      name="ChangePassword"
+      component={ChangePasswordScreen}
+      options={FORM_SCREEN_OPTIONS}
+    />
   </>
 );

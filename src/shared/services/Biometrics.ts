@@ -10,8 +10,7 @@ export interface BiometricPrompt {
 export type PromptFailure = 'cancelled' | 'failed';
 
 export type SignatureResult =
-  | {status: 'signed'; signature: string}
-  | {status: PromptFailure | 'keyInvalidated'};
+  {status: 'signed'; signature: string} | {status: PromptFailure | 'keyInvalidated'};
 
 /** The device's one signing key, which only an enrolled face or finger can use. */
 export interface Biometrics {

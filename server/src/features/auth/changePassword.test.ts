@@ -43,7 +43,10 @@ it('revokes every biometric key', async () => {
 it('reports a wrong current password as a field error', async () => {
   const response = await postChange('wrong-password');
 
-  expect(response.body).toMatchObject({status: 422, errors: [{field: 'currentPassword', code: 'wrong_password'}]});
+  expect(response.body).toMatchObject({
+    status: 422,
+    errors: [{field: 'currentPassword', code: 'wrong_password'}],
+  });
 });
 
 it.each([

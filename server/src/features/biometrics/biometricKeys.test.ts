@@ -5,14 +5,18 @@ import {server, setUpTestServer} from '../../../test/testServer.ts';
 
 setUpTestServer();
 
-const SHORT_PUBLIC_KEY = generateKeyPairSync('rsa', {modulusLength: 1024}).publicKey.export({type: 'spki', format: 'der'}).toString('base64');
+const SHORT_PUBLIC_KEY = generateKeyPairSync('rsa', {modulusLength: 1024})
+  .publicKey.export({type: 'spki', format: 'der'})
+  .toString('base64');
 
 async function getBiometricEnabled() {
   return (await server.adminApi.get('/auth/me')).body.biometricEnabled;
 }
 
 it('refuses a registration without a session', async () => {
-  const response = await server.anonymousApi.post('/auth/biometric-keys').send({publicKey: DEVICE_PUBLIC_KEY});
+  const response = await server.anonymousApi
+    .post('/auth/biometric-keys')
+    .send({publicKey: DEVICE_PUBLIC_KEY});
 
   expect(response.status).toBe(401);
 });
@@ -32,7 +36,9 @@ it('registers one key when a request is retried', async () => {
 
   await server.adminApi.post('/auth/biometric-keys').send(key).expect(201);
 
-  expect((await server.adminApi.get('/auth/biometric-keys')).body.items).toMatchObject([{id: key.id}]);
+  expect((await server.adminApi.get('/auth/biometric-keys')).body.items).toMatchObject([
+    {id: key.id},
+  ]);
 });
 
 it('keeps biometricEnabled while another device has a key', async () => {

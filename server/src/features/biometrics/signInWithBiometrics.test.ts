@@ -73,7 +73,10 @@ it('refuses a challenge that was issued for another key', async () => {
 });
 
 it('refuses a disabled account', async () => {
-  await server.database.update(staffUsers).set({active: false}).where(eq(staffUsers.id, server.dispatcher.id));
+  await server.database
+    .update(staffUsers)
+    .set({active: false})
+    .where(eq(staffUsers.id, server.dispatcher.id));
 
   const response = await postCredentials(await device.createCredentials());
 

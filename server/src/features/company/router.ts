@@ -25,7 +25,7 @@ export const companyFeature: Feature = {
       access: ['admin'],
       body: companyInputSchema,
       response: companySchema,
-      handle: ({body}, dependencies) => saveCompany(dependencies, body),
+      handle: ({body, principal}, dependencies) => saveCompany(dependencies, principal.id, body),
     }),
   ],
 };

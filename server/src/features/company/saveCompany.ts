@@ -1,7 +1,12 @@
+import {isEqual} from 'es-toolkit';
 import {RoutingError, type RoutingEngine} from '../../adapters/routing/RoutingEngine.ts';
+import {lockAssignments} from '../../db/lockAssignments.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {commonErrors} from '../../http/commonErrors.ts';
 import type {Address} from '../../http/schemas.ts';
+import {getCompany} from './getCompany.ts';
+import {moveRoutesToDepot} from './moveRoutesToDepot.ts';
+import {moveWarehouseBookings} from './moveWarehouseBookings.ts';
 import type {Company, CompanyInput} from './schemas.ts';
 import {company} from './tables.ts';
 
@@ -19,11 +24,31 @@ async function assertDepotIsOnRoad(
   }
 }
 
+/** Saves the details. A new depot also moves the work that is still to be done. */
 export async function saveCompany(
-  {database, routingEngine}: Dependencies,
+  dependencies: Dependencies,
+  actorId: string,
   input: CompanyInput,
 ): Promise<Company> {
-  await assertDepotIsOnRoad(routingEngine, input.depotAddress);
-  await database.insert(company).values(input).onConflictDoUpdate({target: company.id, set: input});
+  const {database, clock, routingEngine} = dependencies;
+  const {depotAddress} = input;
+  await assertDepotIsOnRoad(routingEngine, depotAddress);
+
+  await database.transaction(async transaction => {
+    await lockAssignments(transaction);
+    const {depotAddress: previousAddress} = await getCompany(transaction);
+    await transaction
+      .insert(company)
+      .values(input)
+      .onConflictDoUpdate({target: company.id, set: input});
+    if (isEqual(previousAddress, depotAddress)) {
+      return;
+    }
+    if (previousAddress) {
+      const context = {actorId, at: clock.now()};
+      await moveWarehouseBookings(transaction, context, {from: previousAddress, to: depotAddress});
+    }
+    await moveRoutesToDepot(transaction, dependencies, depotAddress);
+  });
   return input;
 }

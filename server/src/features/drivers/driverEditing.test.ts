@@ -60,7 +60,10 @@ it('creates one driver when a request is retried', async () => {
 
 it.each([
   [{name: 'An Nguyen'}, {name: 'An Nguyen', tfn: '••••••782', bankAccount: '•••••••432'}],
-  [{tfn: null, abn: null}, {tfn: null, abn: null}],
+  [
+    {tfn: null, abn: null},
+    {tfn: null, abn: null},
+  ],
   [{bankAccount: '555 111'}, {bankAccount: '•••111'}],
 ])('applies the edit %j', async (changes, expectedFields) => {
   const {body: driver} = await postDriver();
@@ -99,7 +102,9 @@ describe('a full tax file or bank account number', () => {
       await server.adminApi.get('/drivers').expect(200),
       await server.adminApi.get(`/drivers/${creation.body.id}`).expect(200),
       await patchDriver(creation.body, newDriver).expect(200),
-      await postDriver({tfn: `${newDriver.tfn}x`, bankAccount: `${newDriver.bankAccount}x`}).expect(422),
+      await postDriver({tfn: `${newDriver.tfn}x`, bankAccount: `${newDriver.bankAccount}x`}).expect(
+        422,
+      ),
     ];
 
     expect(responses.map(response => response.text).join()).not.toMatch(FULL_NUMBER_PATTERN);

@@ -21,7 +21,11 @@ it.each([
 
   const response = await removeDriver(driver.id);
 
-  expect(response.body).toMatchObject({status: 422, code: 'driver_has_work', unfinishedBookingCount: 1});
+  expect(response.body).toMatchObject({
+    status: 422,
+    code: 'driver_has_work',
+    unfinishedBookingCount: 1,
+  });
 });
 
 it.each([
@@ -30,7 +34,9 @@ it.each([
 ])("is blocked by today's route that has the driver as %s", async (column, isJockey) => {
   const driver = await insertDriver();
   const id = randomUUID();
-  await server.database.insert(routes).values({id, date: TODAY, startTime: '08:00', [column]: driver.id});
+  await server.database
+    .insert(routes)
+    .values({id, date: TODAY, startTime: '08:00', [column]: driver.id});
 
   const response = await removeDriver(driver.id);
 
@@ -39,7 +45,9 @@ it.each([
 
 it('is not blocked by a route after midnight in Sydney', async () => {
   const driver = await insertDriver();
-  await server.database.insert(routes).values({date: '2027-01-11', startTime: '08:00', driverId: driver.id});
+  await server.database
+    .insert(routes)
+    .values({date: '2027-01-11', startTime: '08:00', driverId: driver.id});
   server.clock.set('2027-01-11T13:30:00Z');
 
   expect((await removeDriver(driver.id)).status).toBe(204);

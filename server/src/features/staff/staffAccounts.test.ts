@@ -7,7 +7,12 @@ import {server, setUpTestServer} from '../../../test/testServer.ts';
 setUpTestServer();
 
 const PASSWORD = 'a new passphrase';
-const account = {name: 'Alex Chen', email: 'alex@example.com', role: 'dispatcher', password: PASSWORD};
+const account = {
+  name: 'Alex Chen',
+  email: 'alex@example.com',
+  role: 'dispatcher',
+  password: PASSWORD,
+};
 
 function resetPassword(staffId: string) {
   return server.adminApi.post(`/staff/${staffId}/password`).send({password: PASSWORD});
@@ -24,7 +29,9 @@ it('issues an account that can sign in', async () => {
 });
 
 it('refuses an email in use, in any letter case', async () => {
-  const response = await server.adminApi.post('/staff').send({...account, email: server.dispatcher.email.toUpperCase()});
+  const response = await server.adminApi
+    .post('/staff')
+    .send({...account, email: server.dispatcher.email.toUpperCase()});
 
   expect(response.body.errors).toMatchObject([{field: 'email', code: 'email_in_use'}]);
 });

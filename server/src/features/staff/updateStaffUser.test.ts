@@ -48,7 +48,9 @@ it('lets an enabled account sign in again', async () => {
 
   await patchUser(user, {active: true});
 
-  const response = await server.anonymousApi.post('/auth/login').send({email: user.email, password: TEST_PASSWORD});
+  const response = await server.anonymousApi
+    .post('/auth/login')
+    .send({email: user.email, password: TEST_PASSWORD});
   expect(response.status).toBe(200);
 });
 
@@ -60,21 +62,28 @@ it('does not restore the old session of an enabled account', async () => {
   expect((await server.dispatcherApi.get('/auth/me')).status).toBe(401);
 });
 
-it.each([{active: false}, {role: 'dispatcher'}])('refuses %j for the last active administrator', async changes => {
-  await insertStaffUser({role: 'admin', active: false});
+it.each([{active: false}, {role: 'dispatcher'}])(
+  'refuses %j for the last active administrator',
+  async changes => {
+    await insertStaffUser({role: 'admin', active: false});
 
-  const response = await patchUser(server.admin, changes);
+    const response = await patchUser(server.admin, changes);
 
-  expect(response.body).toMatchObject({status: 422, code: 'last_administrator'});
-  expect((await server.adminApi.get('/auth/me')).body.role).toBe('admin');
-});
+    expect(response.body).toMatchObject({status: 422, code: 'last_administrator'});
+    expect((await server.adminApi.get('/auth/me')).body.role).toBe('admin');
+  },
+);
 
 it('keeps one administrator when all are demoted concurrently', async () => {
   const otherAdmins = await Promise.all([1, 2, 3, 4].map(() => insertStaffUser({role: 'admin'})));
 
   const results = await Promise.allSettled(
-    [server.admin, ...otherAdmins].map(({id, updatedAt}) => updateStaffUser(server.database, id, {role: 'dispatcher', updatedAt})),
+    [server.admin, ...otherAdmins].map(({id, updatedAt}) =>
+      updateStaffUser(server.database, id, {role: 'dispatcher', updatedAt}),
+    ),
   );
 
-  expect(results.filter(result => result.status === 'rejected')).toMatchObject([{reason: {code: 'last_administrator'}}]);
+  expect(results.filter(result => result.status === 'rejected')).toMatchObject([
+    {reason: {code: 'last_administrator'}},
+  ]);
 });

@@ -21,7 +21,9 @@ export function SignInCard(): ReactElement {
       <AppText role="heading" variant="metric">
         {t('signIn')}
       </AppText>
-      {hasExpired && !failure && <Notice tone="information" message={getErrorCodeMessage('unauthenticated')} />}
+      {hasExpired && !failure && (
+        <Notice tone="information" message={getErrorCodeMessage('unauthenticated')} />
+      )}
       <FormTextField
         control={form.control}
         name="email"
@@ -49,7 +51,9 @@ export function SignInCard(): ReactElement {
         <Button
           variant="secondary"
           icon={BIOMETRIC_ICONS[biometricOption.method]}
-          label={t('biometrics.action', {method: t(`biometrics.methods.${biometricOption.method}`)})}
+          label={t('biometrics.action', {
+            method: t(`biometrics.methods.${biometricOption.method}`),
+          })}
           isLoading={biometricOption.isSigningIn}
           onPress={biometricOption.signIn}
         />

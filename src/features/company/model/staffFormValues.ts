@@ -14,5 +14,10 @@ export const staffFormSchema = object({
 export type StaffFormValues = InferType<typeof staffFormSchema>;
 
 export function toStaffFormValues(user: StaffUser | undefined): StaffFormValues {
-  return {name: user?.name ?? '', email: user?.email ?? '', role: user?.role ?? 'dispatcher', password: ''};
+  return {
+    name: user?.name ?? '',
+    email: user?.email ?? '',
+    role: user?.role ?? 'dispatcher',
+    password: '',
+  };
 }

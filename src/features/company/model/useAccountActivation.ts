@@ -16,7 +16,8 @@ export function useAccountActivation(user: StaffUser): AccountActivation {
   const {refetch} = useStaffList();
   const {mutate} = useMutation({
     mutationFn: ({id, active, updatedAt}: StaffUser) => updateStaffUser(id, {active, updatedAt}),
-    onSuccess: ({name, active}) => showToast(t(active ? 'staff.accountEnabled' : 'staff.accountDisabled', {name})),
+    onSuccess: ({name, active}) =>
+      showToast(t(active ? 'staff.accountEnabled' : 'staff.accountDisabled', {name})),
     onError(error) {
       showErrorToast(error);
       void refetch();

@@ -19,7 +19,10 @@ interface PasswordResetFormState {
 
 export function usePasswordResetForm(user: StaffUser, onSaved: () => void): PasswordResetFormState {
   const {t} = useTranslation('company');
-  const form = useForm<PasswordReset>({defaultValues: {password: ''}, resolver: yupResolver(passwordResetSchema)});
+  const form = useForm<PasswordReset>({
+    defaultValues: {password: ''},
+    resolver: yupResolver(passwordResetSchema),
+  });
   const mutation = useMutation({
     mutationFn: (values: PasswordReset) => resetStaffPassword(user.id, values),
     onSuccess: () => showToast(t('staff.passwordReset', {name: user.name})),

@@ -35,7 +35,13 @@ export function CompanyForm({company}: {company: Company}): ReactElement {
             submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('phone')}
           />
-          <FormTextField control={form.control} name="phone" label={t('details.phone')} inputMode="tel" returnKeyType="done" />
+          <FormTextField
+            control={form.control}
+            name="phone"
+            label={t('details.phone')}
+            inputMode="tel"
+            returnKeyType="done"
+          />
         </Card>
         <DepotCard control={form.control} savedAddress={company.depotAddress} />
         <WebsiteKeyCard />

@@ -20,7 +20,11 @@ export function StaffCard({user, onPress}: {user: StaffUser; onPress: () => void
           <AppText variant="rowTitle" numberOfLines={2} style={styles.text}>
             {isOwnAccount ? t('staff.ownName', {name: user.name}) : user.name}
           </AppText>
-          {user.active ? <Pill tone={roleTone} label={t(`common:roles.${user.role}`)} /> : <Pill tone="danger" label={t('staff.disabled')} />}
+          {user.active ? (
+            <Pill tone={roleTone} label={t(`common:roles.${user.role}`)} />
+          ) : (
+            <Pill tone="danger" label={t('staff.disabled')} />
+          )}
         </View>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {user.email}

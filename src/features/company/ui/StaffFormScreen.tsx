@@ -24,7 +24,11 @@ export function StaffFormScreen({route}: ScreenProps<'StaffForm'>): ReactElement
       footer={
         <>
           <ErrorNotice error={error} onReload={reload} />
-          <Button label={t(user ? 'staffForm.save' : 'staff.issue')} isLoading={isSaving} onPress={submit} />
+          <Button
+            label={t(user ? 'staffForm.save' : 'staff.issue')}
+            isLoading={isSaving}
+            onPress={submit}
+          />
         </>
       }>
       <FormContent>

@@ -32,18 +32,39 @@ export function StaffMenuSheet({user, ...sheetProps}: StaffMenuSheetProps): Reac
     isActiveColleague && {
       icon: MessageCircle,
       label: t('staff.message'),
-      onPress: () => navigation.navigate('Thread', {participantType: 'staff', participantId: user.id}),
+      onPress: () =>
+        navigation.navigate('Thread', {participantType: 'staff', participantId: user.id}),
     },
-    isOwnAccount && {icon: KeyRound, label: t('staff.changeOwnPassword'), onPress: () => navigation.navigate('ChangePassword')},
+    isOwnAccount && {
+      icon: KeyRound,
+      label: t('staff.changeOwnPassword'),
+      onPress: () => navigation.navigate('ChangePassword'),
+    },
     !isOwnAccount && {icon: KeyRound, label: t('staff.resetPassword'), onPress: resetSheet.open},
-    isActiveColleague && {icon: UserRoundX, label: t('staff.disable'), isDestructive: true, onPress: disableAccount},
+    isActiveColleague && {
+      icon: UserRoundX,
+      label: t('staff.disable'),
+      isDestructive: true,
+      onPress: disableAccount,
+    },
     !user.active && {icon: UserRoundCheck, label: t('staff.enable'), onPress: enableAccount},
   ];
 
   return (
     <>
-      <MenuSheet {...sheetProps} icon={UserRound} title={user.name} subtitle={user.email} actions={actions} />
-      <Sheet isVisible={resetSheet.isOpen} onClose={resetSheet.close} icon={KeyRound} title={t('staff.resetPassword')} subtitle={user.name}>
+      <MenuSheet
+        {...sheetProps}
+        icon={UserRound}
+        title={user.name}
+        subtitle={user.email}
+        actions={actions}
+      />
+      <Sheet
+        isVisible={resetSheet.isOpen}
+        onClose={resetSheet.close}
+        icon={KeyRound}
+        title={t('staff.resetPassword')}
+        subtitle={user.name}>
         <PasswordResetForm user={user} onSaved={resetSheet.close} />
       </Sheet>
     </>

@@ -40,8 +40,14 @@ export function StaffScreen({navigation}: ScreenProps<'Staff'>): ReactElement {
           />
         )}
       </QueryView>
-      <FloatingButton icon={Plus} label={t('staffForm.newTitle')} onPress={() => navigation.navigate('StaffForm')} />
-      {selectedUser && <StaffMenuSheet isVisible={menu.isOpen} onClose={menu.close} user={selectedUser} />}
+      <FloatingButton
+        icon={Plus}
+        label={t('staffForm.newTitle')}
+        onPress={() => navigation.navigate('StaffForm')}
+      />
+      {selectedUser && (
+        <StaffMenuSheet isVisible={menu.isOpen} onClose={menu.close} user={selectedUser} />
+      )}
     </Screen>
   );
 }

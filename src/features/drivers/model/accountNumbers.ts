@@ -25,7 +25,9 @@ export function isValidTfn(text: string): boolean {
 }
 
 export function isValidAbn(text: string): boolean {
-  return hasDigitCount(text, 11) && (sumWeightedDigits(text, ABN_WEIGHTS) - ABN_SUM_OFFSET) % 89 === 0;
+  return (
+    hasDigitCount(text, 11) && (sumWeightedDigits(text, ABN_WEIGHTS) - ABN_SUM_OFFSET) % 89 === 0
+  );
 }
 
 export function isValidBsb(text: string): boolean {

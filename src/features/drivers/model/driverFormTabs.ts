@@ -13,5 +13,7 @@ export const TAB_FIELD_NAMES: Record<DriverFormTab, (keyof DriverFormValues)[]> 
 
 /** Returns the tabs that hold any of `fieldNames`, in tab order. */
 export function getTabsOfFields(fieldNames: string[]): DriverFormTab[] {
-  return DRIVER_FORM_TABS.filter(tab => TAB_FIELD_NAMES[tab].some(name => fieldNames.includes(name)));
+  return DRIVER_FORM_TABS.filter(tab =>
+    TAB_FIELD_NAMES[tab].some(name => fieldNames.includes(name)),
+  );
 }

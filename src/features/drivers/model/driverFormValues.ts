@@ -1,9 +1,22 @@
 import {boolean, object, string, type InferType} from 'yup';
-import type {Driver, DriverChanges, EmploymentType, NewDriver} from '@/shared/api/generated/api.schemas';
+import type {
+  Driver,
+  DriverChanges,
+  EmploymentType,
+  NewDriver,
+} from '@/shared/api/generated/api.schemas';
 import {createPhoneRule, createTextRule, requireValue} from '@/shared/forms/fieldRules';
 import {i18n} from '@/shared/i18n/i18n';
 import {formatPhone} from '@/shared/lib/phone';
-import {formatAbn, formatBsb, hasDigitCount, isValidAbn, isValidBankAccount, isValidBsb, isValidTfn} from './accountNumbers';
+import {
+  formatAbn,
+  formatBsb,
+  hasDigitCount,
+  isValidAbn,
+  isValidBankAccount,
+  isValidBsb,
+  isValidTfn,
+} from './accountNumbers';
 
 export const driverFormSchema = object({
   name: requireValue(createTextRule(), i18n.t('drivers:form.nameRequired')),
@@ -19,7 +32,11 @@ export const driverFormSchema = object({
     .test('checksum', i18n.t('errors:invalid_abn'), text => !text || isValidAbn(text)),
   bankBsb: createTextRule(40).test('length', i18n.t('errors:invalid_bsb'), isValidBsb),
   bankAccount: createTextRule(40)
-    .test('length', i18n.t('errors:invalid_bank_account'), text => !text || isValidBankAccount(text))
+    .test(
+      'length',
+      i18n.t('errors:invalid_bank_account'),
+      text => !text || isValidBankAccount(text),
+    )
     .when('$isNewDriver', {
       is: true,
       then: rule => requireValue(rule, i18n.t('errors:invalid_bank_account')),
@@ -48,7 +65,10 @@ export function toNewDriver({isTfnRemoved, ...values}: DriverFormValues, id: str
 }
 
 /** Omits a blank `tfn` or `bankAccount`, which keeps the saved number. */
-export function toDriverChanges({isTfnRemoved, ...values}: DriverFormValues, updatedAt: string): DriverChanges {
+export function toDriverChanges(
+  {isTfnRemoved, ...values}: DriverFormValues,
+  updatedAt: string,
+): DriverChanges {
   return {
     ...values,
     updatedAt,

@@ -16,7 +16,10 @@ interface DriverFilters {
   clearFilters: () => void;
 }
 
-export function useDriverFilters(drivers: DriverSummary[], initialPresence: PresenceFilter): DriverFilters {
+export function useDriverFilters(
+  drivers: DriverSummary[],
+  initialPresence: PresenceFilter,
+): DriverFilters {
   const [searchText, setSearchText] = useState('');
   const [presence, setPresence] = useState(initialPresence);
   const matchingDrivers = searchDrivers(drivers, searchText);

@@ -11,7 +11,13 @@ import {useAppNavigation} from '@/shared/navigation/paramLists';
 import {useServices} from '@/shared/services/useServices';
 import {showErrorToast, showToast} from '@/shared/ui/feedback/toastStore';
 import {getTabsOfFields, TAB_FIELD_NAMES, type DriverFormTab} from './driverFormTabs';
-import {driverFormSchema, toDriverChanges, toFormValues, toNewDriver, type DriverFormValues} from './driverFormValues';
+import {
+  driverFormSchema,
+  toDriverChanges,
+  toFormValues,
+  toNewDriver,
+  type DriverFormValues,
+} from './driverFormValues';
 import {getDriverQueryKey} from './useDriver';
 
 export interface DriverFormState {
@@ -84,7 +90,10 @@ export function useDriverForm(initialDriver: Driver | undefined): DriverFormStat
     error: mutation.error,
     isSaving: mutation.isPending,
     selectTab: setTab,
-    continueToTab: nextTab => void form.trigger(TAB_FIELD_NAMES[tab], {shouldFocus: true, shouldTouch: true}).then(isValid => isValid && setTab(nextTab)),
+    continueToTab: nextTab =>
+      void form
+        .trigger(TAB_FIELD_NAMES[tab], {shouldFocus: true, shouldTouch: true})
+        .then(isValid => isValid && setTab(nextTab)),
     submit: () => void submitForm(),
     reload: () => void reloadDriver().catch(showErrorToast),
   };

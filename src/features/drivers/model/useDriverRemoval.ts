@@ -23,7 +23,8 @@ export function useDriverRemoval({id, name}: DriverSummary): DriverRemoval {
   const mutation = useMutation({
     mutationFn: () => removeDriver(id),
     onSuccess: () => showToast(t('removal.done', {name})),
-    onError: error => (hasErrorCode(error, 'driver_has_work') ? blockedSheet.open() : showErrorToast(error)),
+    onError: error =>
+      hasErrorCode(error, 'driver_has_work') ? blockedSheet.open() : showErrorToast(error),
     meta: {changes: ['drivers', 'vehicles', 'conversations']},
   });
 

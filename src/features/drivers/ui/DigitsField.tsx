@@ -14,7 +14,13 @@ interface DigitsFieldProps extends FormTextFieldProps<DriverFormValues> {
 }
 
 /** A number that gets a tick once it is valid, and its error as soon as its last digit is typed. */
-export function DigitsField({control, name, maxDigitCount, isValid, ...fieldProps}: DigitsFieldProps): ReactElement {
+export function DigitsField({
+  control,
+  name,
+  maxDigitCount,
+  isValid,
+  ...fieldProps
+}: DigitsFieldProps): ReactElement {
   const colors = useColors();
   const {field, fieldState} = useController({control, name});
 

@@ -14,13 +14,18 @@ export function DriverCard({driver, today}: {driver: DriverSummary; today: strin
   const {t} = useTranslation('drivers');
   const navigation = useAppNavigation();
   return (
-    <Card variant="list" onPress={() => navigation.navigate('DriverProfile', {driverId: driver.id})} style={styles.card}>
+    <Card
+      variant="list"
+      onPress={() => navigation.navigate('DriverProfile', {driverId: driver.id})}
+      style={styles.card}>
       <ListRow
         leading={<Avatar name={driver.name} isOnline={driver.online} />}
         title={driver.name}
         subtitle={joinParts(
           driver.vehicle?.rego ?? t('noVehicle'),
-          driver.online ? t(`employmentTypes.${driver.employmentType}`) : formatLastSeen(driver.lastSeen, today),
+          driver.online
+            ? t(`employmentTypes.${driver.employmentType}`)
+            : formatLastSeen(driver.lastSeen, today),
         )}
         trailing={<PresencePill driver={driver} />}
       />

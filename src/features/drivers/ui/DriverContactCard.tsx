@@ -38,14 +38,21 @@ export function DriverContactCard({driver}: {driver: DriverSummary}): ReactEleme
         </View>
       </View>
       <Columns>
-        <Button isCompact icon={Phone} label={t('profile.call')} onPress={() => openDialer(driver.phone)} />
+        <Button
+          isCompact
+          icon={Phone}
+          label={t('profile.call')}
+          onPress={() => openDialer(driver.phone)}
+        />
         {driver.active && (
           <Button
             isCompact
             variant="secondary"
             icon={MessageCircle}
             label={t('profile.message')}
-            onPress={() => navigation.navigate('Thread', {participantType: 'driver', participantId: driver.id})}
+            onPress={() =>
+              navigation.navigate('Thread', {participantType: 'driver', participantId: driver.id})
+            }
           />
         )}
       </Columns>

@@ -13,7 +13,10 @@ export function DriverDetailsCard({driver}: {driver: DriverSummary}): ReactEleme
       <CardHeader title={t('profile.details')} />
       <DetailRow label={t('fields.phone')} value={formatPhone(driver.phone)} />
       <DetailRow label={t('fields.licenceNo')} value={driver.licenceNo} />
-      <DetailRow label={t('fields.employmentType')} value={t(`employmentTypes.${driver.employmentType}`)} />
+      <DetailRow
+        label={t('fields.employmentType')}
+        value={t(`employmentTypes.${driver.employmentType}`)}
+      />
     </Card>
   );
 }

@@ -32,14 +32,21 @@ export function DriverForm({initialDriver}: {initialDriver: Driver | undefined})
       leading="close"
       footer={<DriverFormFooter {...state} />}>
       <FormContent>
-        <SegmentedControl label={t('form.tabsLabel')} segments={segments} value={tab} onChange={selectTab} />
+        <SegmentedControl
+          label={t('form.tabsLabel')}
+          segments={segments}
+          value={tab}
+          onChange={selectTab}
+        />
         <Card>
           {tab === 'personal' && <PersonalFields form={form} />}
           {tab === 'work' && <WorkFields form={form} />}
           {tab === 'tax' && <TaxFields form={form} savedDriver={savedDriver} />}
           {tab === 'payment' && <PaymentFields form={form} savedDriver={savedDriver} />}
         </Card>
-        {(tab === 'tax' || tab === 'payment') && <Notice tone="neutral" icon={Lock} message={t('form.privacy')} />}
+        {(tab === 'tax' || tab === 'payment') && (
+          <Notice tone="neutral" icon={Lock} message={t('form.privacy')} />
+        )}
       </FormContent>
     </Screen>
   );

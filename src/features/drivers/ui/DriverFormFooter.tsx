@@ -7,7 +7,16 @@ import {DRIVER_FORM_TABS} from '../model/driverFormTabs';
 import type {DriverFormState} from '../model/useDriverForm';
 
 /** A new driver is entered tab by tab. An existing one is saved from any tab. */
-export function DriverFormFooter({savedDriver, tab, error, isSaving, selectTab, continueToTab, submit, reload}: DriverFormState): ReactElement {
+export function DriverFormFooter({
+  savedDriver,
+  tab,
+  error,
+  isSaving,
+  selectTab,
+  continueToTab,
+  submit,
+  reload,
+}: DriverFormState): ReactElement {
   const {t} = useTranslation(['drivers', 'common']);
   const tabIndex = DRIVER_FORM_TABS.indexOf(tab);
   const previousTab = savedDriver ? undefined : DRIVER_FORM_TABS[tabIndex - 1];
@@ -16,9 +25,18 @@ export function DriverFormFooter({savedDriver, tab, error, isSaving, selectTab, 
     <>
       <ErrorNotice error={error} onReload={reload} />
       <Columns weights={[1, 2.5]}>
-        {previousTab && <Button variant="secondary" label={t('common:actions.back')} onPress={() => selectTab(previousTab)} />}
+        {previousTab && (
+          <Button
+            variant="secondary"
+            label={t('common:actions.back')}
+            onPress={() => selectTab(previousTab)}
+          />
+        )}
         {nextTab ? (
-          <Button label={t('form.next', {tab: t(`form.tabs.${nextTab}`)})} onPress={() => continueToTab(nextTab)} />
+          <Button
+            label={t('form.next', {tab: t(`form.tabs.${nextTab}`)})}
+            onPress={() => continueToTab(nextTab)}
+          />
         ) : (
           <Button label={t('form.save')} isLoading={isSaving} onPress={submit} />
         )}

@@ -16,7 +16,10 @@ import {DriverWorkCard} from './DriverWorkCard';
 import {RemoveDriverButton} from './RemoveDriverButton';
 import {TaxAndPaymentCard} from './TaxAndPaymentCard';
 
-export function DriverProfileScreen({navigation, route}: ScreenProps<'DriverProfile'>): ReactElement {
+export function DriverProfileScreen({
+  navigation,
+  route,
+}: ScreenProps<'DriverProfile'>): ReactElement {
   const {t} = useTranslation('drivers');
   const {driverId} = route.params;
   const isAdmin = useIsAdmin();
@@ -32,10 +35,16 @@ export function DriverProfileScreen({navigation, route}: ScreenProps<'DriverProf
       dataUpdatedAt={query.dataUpdatedAt || listQuery.dataUpdatedAt}
       actions={
         canEdit && (
-          <IconButton icon={Pencil} label={t('form.editTitle')} onPress={() => navigation.navigate('DriverForm', {driverId})} />
+          <IconButton
+            icon={Pencil}
+            label={t('form.editTitle')}
+            onPress={() => navigation.navigate('DriverForm', {driverId})}
+          />
         )
       }>
-      <QueryView query={{data, error: query.error, refetch: query.refetch}} skeleton={<SectionsSkeleton />}>
+      <QueryView
+        query={{data, error: query.error, refetch: query.refetch}}
+        skeleton={<SectionsSkeleton />}>
         {driver => (
           <ScrollContent onRefresh={query.refetch}>
             <DriverContactCard driver={driver} />

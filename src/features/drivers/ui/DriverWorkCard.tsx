@@ -26,7 +26,11 @@ export function DriverWorkCard({driver}: {driver: DriverSummary}): ReactElement 
           title={t('profile.allBookings')}
           subtitle={t('profile.allBookingsDescription')}
           onPress={() =>
-            navigation.navigate('BookingList', {title: t('profile.allBookings'), subtitle: driver.name, filters: {driverId: driver.id}})
+            navigation.navigate('BookingList', {
+              title: t('profile.allBookings'),
+              subtitle: driver.name,
+              filters: {driverId: [driver.id]},
+            })
           }
         />
         {vehicle ? (

@@ -28,7 +28,11 @@ export function DriversScreen({navigation, route}: ScreenProps<'Drivers'>): Reac
       <QueryView query={query} skeleton={<RowsSkeleton />}>
         {drivers =>
           drivers.length > 0 ? (
-            <FilteredDriverList drivers={drivers} initialPresence={route.params?.presence ?? 'all'} onRefresh={query.refetch} />
+            <FilteredDriverList
+              drivers={drivers}
+              initialPresence={route.params?.presence ?? 'all'}
+              onRefresh={query.refetch}
+            />
           ) : (
             <EmptyState
               icon={IdCard}

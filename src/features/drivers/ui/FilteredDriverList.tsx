@@ -18,7 +18,11 @@ interface FilteredDriverListProps {
   onRefresh: () => Promise<unknown>;
 }
 
-export function FilteredDriverList({drivers, initialPresence, onRefresh}: FilteredDriverListProps): ReactElement {
+export function FilteredDriverList({
+  drivers,
+  initialPresence,
+  onRefresh,
+}: FilteredDriverListProps): ReactElement {
   const {t} = useTranslation('drivers');
   const isAdmin = useIsAdmin();
   const today = useToday();
@@ -26,7 +30,12 @@ export function FilteredDriverList({drivers, initialPresence, onRefresh}: Filter
   const visibleDrivers = filters.driversByPresence[filters.presence];
   return (
     <>
-      <SearchField label={t('search')} value={filters.searchText} onChangeText={filters.setSearchText} style={styles.search} />
+      <SearchField
+        label={t('search')}
+        value={filters.searchText}
+        onChangeText={filters.setSearchText}
+        style={styles.search}
+      />
       <ScrollRow>
         {PRESENCE_FILTERS.map(presence => (
           <Chip

@@ -4,7 +4,10 @@ import {isValidBankAccount, isValidBsb} from '../model/accountNumbers';
 import type {DriverFormState} from '../model/useDriverForm';
 import {DigitsField} from './DigitsField';
 
-export function PaymentFields({form, savedDriver}: Pick<DriverFormState, 'form' | 'savedDriver'>): ReactElement {
+export function PaymentFields({
+  form,
+  savedDriver,
+}: Pick<DriverFormState, 'form' | 'savedDriver'>): ReactElement {
   const {t} = useTranslation('drivers');
   return (
     <>

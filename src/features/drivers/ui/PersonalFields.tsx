@@ -22,7 +22,14 @@ export function PersonalFields({form}: Pick<DriverFormState, 'form'>): ReactElem
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('phone')}
       />
-      <DigitsField control={form.control} name="phone" label={t('fields.phone')} inputMode="tel" maxDigitCount={MAX_E164_DIGIT_COUNT} isValid={isValidPhone} />
+      <DigitsField
+        control={form.control}
+        name="phone"
+        label={t('fields.phone')}
+        inputMode="tel"
+        maxDigitCount={MAX_E164_DIGIT_COUNT}
+        isValid={isValidPhone}
+      />
     </>
   );
 }

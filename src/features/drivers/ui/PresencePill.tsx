@@ -8,5 +8,9 @@ export function PresencePill({driver}: {driver: DriverSummary}): ReactElement {
   if (!driver.active) {
     return <Pill tone="danger" label={t('drivers:profile.removed')} />;
   }
-  return driver.online ? <Pill tone="success" label={t('online')} /> : <Pill tone="neutral" label={t('offline')} />;
+  return driver.online ? (
+    <Pill tone="success" label={t('online')} />
+  ) : (
+    <Pill tone="neutral" label={t('offline')} />
+  );
 }

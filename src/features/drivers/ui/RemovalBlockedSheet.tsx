@@ -19,7 +19,12 @@ interface RemovalBlockedSheetProps extends Pick<SheetProps, 'isVisible' | 'onClo
 }
 
 /** Links to the bookings and routes that must be reassigned before the driver can be removed. */
-export function RemovalBlockedSheet({isVisible, onClose, driver, work}: RemovalBlockedSheetProps): ReactElement {
+export function RemovalBlockedSheet({
+  isVisible,
+  onClose,
+  driver,
+  work,
+}: RemovalBlockedSheetProps): ReactElement {
   const {t} = useTranslation(['drivers', 'common']);
   const navigation = useAppNavigation();
 
@@ -28,7 +33,7 @@ export function RemovalBlockedSheet({isVisible, onClose, driver, work}: RemovalB
     navigation.navigate('BookingList', {
       title: t('removal.bookingsTitle'),
       subtitle: driver.name,
-      filters: {driverId: driver.id, status: ['pending', 'assigned', 'in_transit']},
+      filters: {driverId: [driver.id], status: ['pending', 'assigned', 'in_transit']},
     });
   }
 

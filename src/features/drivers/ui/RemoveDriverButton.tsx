@@ -11,9 +11,20 @@ export function RemoveDriverButton({driver}: {driver: DriverSummary}): ReactElem
   const {isRemoving, blockingWork, blockedSheet, requestRemoval} = useDriverRemoval(driver);
   return (
     <>
-      <Button variant="dangerSecondary" icon={UserRoundMinus} label={t('removal.action')} isLoading={isRemoving} onPress={requestRemoval} />
+      <Button
+        variant="dangerSecondary"
+        icon={UserRoundMinus}
+        label={t('removal.action')}
+        isLoading={isRemoving}
+        onPress={requestRemoval}
+      />
       {blockingWork && (
-        <RemovalBlockedSheet isVisible={blockedSheet.isOpen} onClose={blockedSheet.close} driver={driver} work={blockingWork} />
+        <RemovalBlockedSheet
+          isVisible={blockedSheet.isOpen}
+          onClose={blockedSheet.close}
+          driver={driver}
+          work={blockingWork}
+        />
       )}
     </>
   );

@@ -26,7 +26,10 @@ export function TaxAndPaymentCard({driverId}: {driverId: string}): ReactElement 
   const {data: driver, error, isPending, refetch} = useDriver(driverId);
   return (
     <Card>
-      <CardHeader title={t('profile.taxAndPayment')} trailing={<Lock size={18} color={colors.textSecondary} />} />
+      <CardHeader
+        title={t('profile.taxAndPayment')}
+        trailing={<Lock size={18} color={colors.textSecondary} />}
+      />
       {isPending && (
         <Skeleton>
           <SkeletonBlock height={116} radius={14} />
@@ -41,7 +44,11 @@ export function TaxAndPaymentCard({driverId}: {driverId: string}): ReactElement 
       )}
       {driver &&
         DETAILS.map(({name, formatValue}) => (
-          <DetailRow key={name} label={t(`fields.${name}`)} value={driver[name] ? formatValue(driver[name]) : t('profile.notProvided')} />
+          <DetailRow
+            key={name}
+            label={t(`fields.${name}`)}
+            value={driver[name] ? formatValue(driver[name]) : t('profile.notProvided')}
+          />
         ))}
     </Card>
   );

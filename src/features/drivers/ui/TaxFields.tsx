@@ -6,7 +6,10 @@ import {formatTfn, isValidAbn, isValidTfn} from '../model/accountNumbers';
 import type {DriverFormState} from '../model/useDriverForm';
 import {DigitsField} from './DigitsField';
 
-export function TaxFields({form, savedDriver}: Pick<DriverFormState, 'form' | 'savedDriver'>): ReactElement {
+export function TaxFields({
+  form,
+  savedDriver,
+}: Pick<DriverFormState, 'form' | 'savedDriver'>): ReactElement {
   const {t} = useTranslation('drivers');
   const {field: removalField} = useController({control: form.control, name: 'isTfnRemoved'});
   const keptTfn = removalField.value ? null : savedDriver?.tfn;
@@ -28,7 +31,13 @@ export function TaxFields({form, savedDriver}: Pick<DriverFormState, 'form' | 's
         maxDigitCount={9}
         isValid={isValidTfn}
       />
-      {savedDriver?.tfn ? <SwitchRow title={t('form.removeTfn')} value={removalField.value} onChange={setTfnRemoved} /> : null}
+      {savedDriver?.tfn ? (
+        <SwitchRow
+          title={t('form.removeTfn')}
+          value={removalField.value}
+          onChange={setTfnRemoved}
+        />
+      ) : null}
       <DigitsField
         control={form.control}
         name="abn"

@@ -25,7 +25,12 @@ export function WorkFields({form}: Pick<DriverFormState, 'form'>): ReactElement 
       <FieldFrame label={t('fields.employmentType')}>
         <DividedRows>
           {Object.values(EmploymentType).map(type => (
-            <OptionRow key={type} title={t(`employmentTypes.${type}`)} isSelected={type === field.value} onPress={() => field.onChange(type)} />
+            <OptionRow
+              key={type}
+              title={t(`employmentTypes.${type}`)}
+              isSelected={type === field.value}
+              onPress={() => field.onChange(type)}
+            />
           ))}
         </DividedRows>
       </FieldFrame>

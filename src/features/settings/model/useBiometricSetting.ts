@@ -1,7 +1,15 @@
 import {skipToken, useMutation, useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {deleteEnrolment, readEnrolment, saveEnrolment} from '@/entities/biometrics/biometricEnrolment';
-import {listBiometricKeys, registerBiometricKey, removeBiometricKey} from '@/shared/api/generated/biometrics';
+import {
+  deleteEnrolment,
+  readEnrolment,
+  saveEnrolment,
+} from '@/entities/biometrics/biometricEnrolment';
+import {
+  listBiometricKeys,
+  registerBiometricKey,
+  removeBiometricKey,
+} from '@/shared/api/generated/biometrics';
 import type {BiometricMethod} from '@/shared/services/Biometrics';
 import {useServices} from '@/shared/services/useServices';
 import {useCurrentUser} from '@/shared/session/useCurrentUser';
@@ -21,7 +29,10 @@ async function isKeyRevoked(keyId: string): Promise<boolean> {
 /** Returns null while the device has no usable biometrics. It is checked again in the foreground. */
 export function useBiometricMethod(): BiometricMethod | null {
   const {biometrics} = useServices();
-  const query = useQuery({queryKey: ['biometrics', 'method'], queryFn: () => biometrics.getMethod()});
+  const query = useQuery({
+    queryKey: ['biometrics', 'method'],
+    queryFn: () => biometrics.getMethod(),
+  });
   return query.data ?? null;
 }
 

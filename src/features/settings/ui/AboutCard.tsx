@@ -30,7 +30,11 @@ export function AboutCard(): ReactElement {
   return (
     <Card variant="rows">
       <DividedRows>
-        <ListRow leading={<Logo size={40} />} title={t('common:appName')} subtitle={t('version', {version: APP_VERSION})} />
+        <ListRow
+          leading={<Logo size={40} />}
+          title={t('common:appName')}
+          subtitle={t('version', {version: APP_VERSION})}
+        />
         {DATA_SOURCES.map(({name, icon, url}) => (
           <ListRow
             key={name}

@@ -15,7 +15,11 @@ export function SecurityCard(): ReactElement {
   return (
     <Card variant="rows">
       <DividedRows>
-        <ListRow icon={KeyRound} title={t('password.title')} onPress={() => navigation.navigate('ChangePassword')} />
+        <ListRow
+          icon={KeyRound}
+          title={t('password.title')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
         {biometricMethod && <BiometricSwitchRow method={biometricMethod} />}
       </DividedRows>
     </Card>

@@ -6,14 +6,23 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useServices} from '@/shared/services/useServices';
-import {saveThemePreference, THEME_PREFERENCES, useThemeStore, type ThemePreference} from '@/shared/theme/themeStore';
+import {
+  saveThemePreference,
+  THEME_PREFERENCES,
+  useThemeStore,
+  type ThemePreference,
+} from '@/shared/theme/themeStore';
 import {createThemedStyles, useColors} from '@/shared/theme/useTheme';
 import {AppText} from '@/shared/ui/AppText';
 import {Card} from '@/shared/ui/display/Card';
 import {showErrorToast} from '@/shared/ui/feedback/toastStore';
 import {Touchable} from '@/shared/ui/Touchable';
 
-const THEME_ICONS: Record<ThemePreference, LucideIcon> = {system: Smartphone, light: Sun, dark: Moon};
+const THEME_ICONS: Record<ThemePreference, LucideIcon> = {
+  system: Smartphone,
+  light: Sun,
+  dark: Moon,
+};
 
 export function ThemeCard(): ReactElement {
   const {t} = useTranslation('settings');
@@ -33,7 +42,9 @@ export function ThemeCard(): ReactElement {
               key={preference}
               role="radio"
               aria-checked={isSelected}
-              onPress={() => void saveThemePreference(keyValueStorage, preference).catch(showErrorToast)}
+              onPress={() =>
+                void saveThemePreference(keyValueStorage, preference).catch(showErrorToast)
+              }
               style={[styles.option, isSelected && styles.selected]}>
               <Icon size={22} color={colors[color]} />
               <AppText variant="label" color={color}>

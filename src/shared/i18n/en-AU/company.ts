@@ -8,7 +8,8 @@ export const company = {
     depotAddress: 'Depot address',
     depotHint: 'Every route leaves from here. It’s also your warehouse.',
     depotRequired: 'Search for the address, then choose it from the list',
-    depotChange: 'Unfinished warehouse bookings, and routes from today on, will move to this address. Prices stay the same.',
+    depotChange:
+      'Unfinished warehouse bookings, and routes from today on, will move to this address. Prices stay the same.',
     save: 'Save details',
     saved: 'Company details saved',
   },
@@ -23,12 +24,14 @@ export const company = {
     message: 'Message',
     changeOwnPassword: 'Change password',
     resetPassword: 'Reset password',
-    resetEffect: 'They’ll be signed out everywhere, and biometric sign-in will be turned off. Give them the new password yourself.',
+    resetEffect:
+      'They’ll be signed out everywhere, and biometric sign-in will be turned off. Give them the new password yourself.',
     newPassword: 'New password',
     passwordReset: 'Password reset for {{name}}',
     disable: 'Disable account',
     disableTitle: 'Disable {{name}}?',
-    disableMessage: 'They’ll be signed out straight away. Their history stays, and you can enable the account again later.',
+    disableMessage:
+      'They’ll be signed out straight away. Their history stays, and you can enable the account again later.',
     disableConfirm: 'Disable',
     accountDisabled: '{{name}} can no longer sign in',
     enable: 'Enable account',
@@ -42,7 +45,8 @@ export const company = {
     email: 'Email',
     emailRequired: 'Enter the email they’ll sign in with',
     password: 'Password',
-    handover: 'Give them this email and password yourself. They can change the password in Settings.',
+    handover:
+      'Give them this email and password yourself. They can change the password in Settings.',
     role: 'Role',
     roleDescriptions: {
       dispatcher: 'Bookings, routes, chat and operational reports',
@@ -59,5 +63,6 @@ export const company = {
 
 export const companyErrors = {
   email_in_use: 'Another account uses this email',
-  last_administrator: 'This is the only active administrator. Make someone else an administrator first.',
+  last_administrator:
+    'This is the only active administrator. Make someone else an administrator first.',
 } as const;

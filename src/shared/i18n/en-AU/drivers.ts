@@ -54,7 +54,8 @@ export const drivers = {
     bankAccountHint: '5 to 10 digits',
     keepHint: 'Leave blank to keep the saved number',
     removeTfn: 'Remove the saved tax file number',
-    privacy: 'Tax file and account numbers are encrypted. Once saved, only their last digits are shown, and only to administrators.',
+    privacy:
+      'Tax file and account numbers are encrypted. Once saved, only their last digits are shown, and only to administrators.',
   },
   profile: {
     title: 'Driver',
@@ -76,7 +77,8 @@ export const drivers = {
   removal: {
     action: 'Remove driver',
     title: 'Remove {{name}}?',
-    message: 'They’ll be signed out of the driver app and taken off their vehicle. Past bookings keep their name. This can’t be undone.',
+    message:
+      'They’ll be signed out of the driver app and taken off their vehicle. Past bookings keep their name. This can’t be undone.',
     confirm: 'Remove',
     done: '{{name}} removed',
     blockedTitle: 'Can’t remove {{name}} yet',

@@ -10,7 +10,10 @@ export const settings = {
   version: 'Version {{version}}',
   cannotOpenLink: 'Couldn’t open {{url}}',
   attributions: {
-    roads: {title: 'Roads', credit: '© OpenStreetMap contributors, under the Open Database Licence'},
+    roads: {
+      title: 'Roads',
+      credit: '© OpenStreetMap contributors, under the Open Database Licence',
+    },
     addresses: {
       title: 'Addresses',
       credit:
