@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Address} from '@/shared/api/generated/api.schemas';
-import {getErrorMessage} from '@/shared/api/getErrorMessage';
 import {DividedRows} from '@/shared/ui/display/DividedRows';
 import {Notice} from '@/shared/ui/feedback/Notice';
+import {RetryNotice} from '@/shared/ui/feedback/RetryNotice';
 import {RowsSkeleton} from '@/shared/ui/feedback/RowsSkeleton';
 import {AddressSuggestionRow} from './AddressSuggestionRow';
 import {useAddressSuggestions} from './useAddressSuggestions';
@@ -19,11 +19,8 @@ export function AddressSuggestionList({
   customerId,
   onSelect,
 }: AddressSuggestionListProps): ReactElement {
-  const {t} = useTranslation(['bookingForm', 'common']);
-  const {suggestions, isLoading, hasNoMatch, error, retrySearch} = useAddressSuggestions(
-    text,
-    customerId,
-  );
+  const {t} = useTranslation('bookingForm');
+  const {suggestions, isLoading, hasNoMatch, searchQuery} = useAddressSuggestions(text, customerId);
   return (
     <>
       {suggestions.length > 0 && (
@@ -40,13 +37,7 @@ export function AddressSuggestionList({
       )}
       {isLoading && <RowsSkeleton variant="rows" rowCount={2} />}
       {hasNoMatch && <Notice tone="neutral" message={t('address.noMatch')} />}
-      {error && (
-        <Notice
-          tone="danger"
-          message={getErrorMessage(error)}
-          action={{label: t('common:actions.retry'), onPress: retrySearch}}
-        />
-      )}
+      <RetryNotice query={searchQuery} />
     </>
   );
 }

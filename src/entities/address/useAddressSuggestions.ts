@@ -1,4 +1,4 @@
-import {keepPreviousData, skipToken, useQuery} from '@tanstack/react-query';
+import {keepPreviousData, skipToken, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {uniqBy} from 'es-toolkit';
 import type {RecentAddress} from '@/shared/api/generated/api.schemas';
 import {listRecentAddresses} from '@/shared/api/generated/booking-editor';
@@ -14,8 +14,7 @@ interface AddressSuggestions {
   suggestions: RecentAddress[];
   isLoading: boolean;
   hasNoMatch: boolean;
-  error: Error | null;
-  retrySearch: () => void;
+  searchQuery: UseQueryResult;
 }
 
 /** Returns the customer's recent addresses that match `text`, followed by search results. */
@@ -45,7 +44,6 @@ export function useAddressSuggestions(text: string, customerId?: string): Addres
     suggestions: suggestions.slice(0, MAX_SUGGESTION_COUNT),
     isLoading: isEmpty && searchQuery.isFetching,
     hasNoMatch: isEmpty && searchQuery.isSuccess && !searchQuery.isFetching,
-    error: searchQuery.error,
-    retrySearch: () => void searchQuery.refetch(),
+    searchQuery,
   };
 }

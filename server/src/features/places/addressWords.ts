@@ -90,6 +90,12 @@ export function listSpellings(text: string): string[] {
   return splitWords(text).flatMap(word => [word, ...(SYNONYMS.get(word) ?? [])]);
 }
 
+/** Returns the words that `abbreviation` can stand for. */
+export function listFullWords(abbreviation: string): string[] {
+  const key = splitWords(abbreviation).join(' ');
+  return [...SYNONYMS].filter(([, synonyms]) => synonyms.includes(key)).map(([word]) => word);
+}
+
 /** Capitalises names such as Kippa-Ring, O'Dea and McEvoy. */
 export function toTitleCase(text: string): string {
   return text

@@ -1,0 +1,67 @@
+import {yupResolver} from '@hookform/resolvers/yup';
+import {useState} from 'react';
+import {useForm, type UseFormReturn} from 'react-hook-form';
+import {
+  customerFormSchema,
+  toCustomerFormValues,
+  toCustomerInput,
+  type CustomerFormValues,
+} from '@/entities/customer/customerForm';
+import {useSaveCustomer} from '@/entities/customer/useSaveCustomer';
+import type {Customer} from '@/shared/api/generated/api.schemas';
+import {applyFieldErrors} from '@/shared/forms/applyFieldErrors';
+import {useServices} from '@/shared/services/useServices';
+
+export interface NewCustomerForm {
+  form: UseFormReturn<CustomerFormValues>;
+  isOpen: boolean;
+  hasChanges: boolean;
+  isSaving: boolean;
+  error: Error | null;
+  /** Prefills the name or phone with `searchText`. */
+  open: (searchText: string) => void;
+  close: () => void;
+  save: (onSaved: (customer: Customer) => void) => void;
+}
+
+/** The customer that is created inside the first step. */
+export function useNewCustomer(): NewCustomerForm {
+  const {createId} = useServices();
+  const [draftId, setDraftId] = useState<string | null>(null);
+  const mutation = useSaveCustomer();
+  const form = useForm<CustomerFormValues>({
+    defaultValues: toCustomerFormValues(),
+    resolver: yupResolver(customerFormSchema),
+  });
+  const {isDirty} = form.formState;
+
+  function open(searchText: string): void {
+    const isPhone = /^[\d\s()+-]+$/.test(searchText);
+    form.reset(toCustomerFormValues(isPhone ? {phone: searchText} : {name: searchText}));
+    setDraftId(createId());
+  }
+
+  function close(): void {
+    mutation.reset();
+    setDraftId(null);
+  }
+
+  function save(onSaved: (customer: Customer) => void): void {
+    void form.handleSubmit(values =>
+      mutation.mutate(
+        {...toCustomerInput(values), id: draftId ?? createId()},
+        {
+          onSuccess(customer) {
+            setDraftId(null);
+            onSaved(customer);
+          },
+          onError: error => applyFieldErrors(form, error),
+        },
+      ),
+    )();
+  }
+
+  const isOpen = draftId !== null;
+  const {isPending: isSaving, error} = mutation;
+  return {form, isOpen, hasChanges: isOpen && isDirty, isSaving, error, open, close, save};
+}
