@@ -10,7 +10,7 @@ module.exports = {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@?expo|@gorhom|@notifee|@shopify|lucide-react-native|standard-navigation|uqr|d3-|internmap))',
+    'node_modules/(?!(@?react-native|@react-navigation|@?expo|@gorhom|@notifee|@shopify|lucide-react-native|standard-navigation|uqr|fast-check|pure-rand|d3-|internmap))',
   ],
   testTimeout: 60_000,
   watchman: false,

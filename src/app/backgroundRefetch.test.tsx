@@ -10,7 +10,7 @@ async function setAppState(status: AppStateStatus) {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers({advanceTimers: true});
+  jest.useFakeTimers();
   await renderApp();
   await screen.findByRole('button', {name: 'Completed, 27'});
   await setAppState('background');

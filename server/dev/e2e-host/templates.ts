@@ -14,7 +14,12 @@ async function seedInstallation(dependencies: Dependencies): Promise<void> {
   await createStaffUser(dependencies.database, {...TEST_LOGINS.admin, password: TEST_PASSWORD});
 }
 
-const SEED_FUNCTIONS = {empty: seedInstallation, demo: seedDemo};
+/** Routes are the slow part of the seed, so only the last week has them. */
+function seedDemoWeek(dependencies: Dependencies): Promise<void> {
+  return seedDemo(dependencies, 6);
+}
+
+const SEED_FUNCTIONS = {empty: seedInstallation, demo: seedDemoWeek};
 
 export type DataSet = keyof typeof SEED_FUNCTIONS;
 

@@ -43,7 +43,10 @@ async function seedMissingDays(dependencies: Dependencies, today: string): Promi
 }
 
 /** Adds the missing days, then brings each day up to today to the state that it would be in now. */
-export async function seedDays(dependencies: Dependencies): Promise<void> {
+export async function seedDays(
+  dependencies: Dependencies,
+  pastRouteDayCount = PAST_DAY_COUNT,
+): Promise<void> {
   const {database, clock} = dependencies;
   const today = toBusinessDate(clock.now());
   await database.execute(sql`
@@ -53,7 +56,10 @@ export async function seedDays(dependencies: Dependencies): Promise<void> {
   const days = await database.select().from(seededDays).orderBy(seededDays.date);
   for (const {date, bookingIds, hasRuns} of days.filter(day => day.date <= today)) {
     if (!hasRuns) {
-      await seedRoutes(dependencies, date, await seedRuns(dependencies, date, bookingIds));
+      const runs = await seedRuns(dependencies, date, bookingIds);
+      if (date >= addDays(today, -pastRouteDayCount)) {
+        await seedRoutes(dependencies, date, runs);
+      }
       await database.update(seededDays).set({hasRuns: true}).where(eq(seededDays.date, date));
     }
     await seedOutcomes(dependencies, date, bookingIds);

@@ -103,12 +103,12 @@ it('treats an unreachable server as offline, and keeps the tiles', async () => {
 });
 
 it('turns the day over at Sydney midnight', async () => {
-  jest.useFakeTimers({now: new Date('2027-01-10T12:30:00Z'), advanceTimers: true});
+  jest.useFakeTimers({now: new Date('2027-01-10T12:30:00Z')});
   await renderApp();
   await screen.findByText('Sunday 10 January');
 
   jest.setSystemTime(new Date('2027-01-10T13:00:00Z'));
-  await act(() => jest.advanceTimersByTimeAsync(5000));
+  await act(() => jest.advanceTimersByTime(5000));
 
   expect(await screen.findByText('Monday 11 January')).toBeOnTheScreen();
 });
