@@ -20,7 +20,7 @@ const presenceChangeSchema = z
   .meta({id: 'DriverPresenceChange'});
 
 export const trackingEventSchemas = [
-  z.object({type: z.literal('vehicle.ping'), vehicles: z.array(vehiclePingSchema)}).meta({
+  z.object({type: z.literal('vehicle.ping'), vehicles: z.array(vehiclePingSchema), hasOnlineChange: z.boolean().meta({description: 'One of them came online or went offline'})}).meta({
     id: 'VehiclePingEvent',
     description: 'The vehicles that have pinged or gone offline since the previous frame',
   }),

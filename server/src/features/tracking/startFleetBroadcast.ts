@@ -30,6 +30,7 @@ export function startFleetBroadcast({
   logger,
 }: Dependencies): StopFunction {
   const filterChangedVehicles = createChangeFilter();
+  const filterChangedPresences = createChangeFilter();
   const filterChangedDrivers = createChangeFilter();
 
   async function broadcastChanges(): Promise<void> {
@@ -38,11 +39,11 @@ export function startFleetBroadcast({
     const presenceRows = hasSockets ? await database.select().from(driverPresence) : [];
     const now = clock.now();
 
-    const vehicles = filterChangedVehicles(
-      stateRows.map(row => ({vehicleId: row.vehicleId, ...toVehicleState(row, now)})),
-    );
+    const states = stateRows.map(row => ({vehicleId: row.vehicleId, ...toVehicleState(row, now)}));
+    const vehicles = filterChangedVehicles(states);
+    const hasOnlineChange = filterChangedPresences(states.map(({vehicleId, online}) => ({vehicleId, online}))).length > 0;
     if (vehicles.length > 0) {
-      sockets.broadcast(['staff'], {type: 'vehicle.ping', vehicles});
+      sockets.broadcast(['staff'], {type: 'vehicle.ping', vehicles, hasOnlineChange});
     }
     const drivers = filterChangedDrivers(
       presenceRows.map(({driverId, lastSeen}) => ({driverId, online: isOnline(lastSeen, now)})),

@@ -1,0 +1,24 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Vehicle, VehicleLoad} from '@/shared/api/generated/api.schemas';
+import {formatNumber, formatVolume, formatWeight} from '@/shared/lib/numbers';
+import {Card} from '@/shared/ui/display/Card';
+import {SectionLabel} from '@/shared/ui/display/SectionLabel';
+import {LoadMeter} from './LoadMeter';
+
+interface VehicleLoadCardProps {
+  vehicle: Vehicle;
+  load: VehicleLoad | undefined;
+}
+
+export function VehicleLoadCard({vehicle, load}: VehicleLoadCardProps): ReactElement {
+  const {t} = useTranslation('vehicles');
+  return (
+    <Card>
+      <SectionLabel label={t('load.title')} />
+      <LoadMeter label={t('load.volume')} value={load?.volumeM3} limit={vehicle.capacityM3} formatLimit={formatVolume} />
+      <LoadMeter label={t('load.weight')} value={load?.weightKg} limit={vehicle.maxWeightKg} formatLimit={formatWeight} />
+      <LoadMeter label={t('load.stops')} value={load?.stopCount} limit={vehicle.maxStops} formatLimit={formatNumber} />
+    </Card>
+  );
+}
