@@ -4,6 +4,7 @@ import type {
   Trail,
   Vehicle,
   VehicleList,
+  VehicleLoad,
 } from '@/shared/api/generated/api.schemas';
 import type {CannedResponses} from '../createFakeApi';
 
@@ -54,6 +55,7 @@ export function buildAttention(overrides: Partial<Attention> = {}): Attention {
 export const fleetResponses: CannedResponses = {
   'GET /dispatch/attention': buildAttention(),
   'GET /vehicles/*': buildVehicle(),
+  'GET /vehicles/*/load': {volumeM3: 12.6, weightKg: 740, stopCount: 7, bookingCount: 6} satisfies VehicleLoad,
   'GET /vehicles/*/trail': buildTrail(),
   'GET /vehicles': {items: [buildVehicle()], nextCursor: null} satisfies VehicleList,
   'GET /vehicles/*/tracker-token': {isIssued: false} satisfies AccessTokenStatus,

@@ -1,10 +1,10 @@
 import {round, sumBy} from 'es-toolkit';
 import {
   RoutingError,
-  type RoutingEngine,
   type TracePoint,
 } from '../../adapters/routing/RoutingEngine.ts';
 import {encodePolyline, getDistanceMetres} from '../../lib/geo.ts';
+import type {TraceMatcher} from './createCachedMatcher.ts';
 import type {Trail} from './schemas.ts';
 import {segmentTrail} from './segmentTrail.ts';
 
@@ -22,10 +22,10 @@ function toUnmatchedSection(trip: TracePoint[]): MeasuredSection {
 
 /** Joins the points with straight lines if routing is unavailable or the trip is off the road map. */
 async function matchTrip(
-  routingEngine: RoutingEngine,
+  matcher: TraceMatcher,
   trip: TracePoint[],
 ): Promise<MeasuredSection[]> {
-  const legs = await routingEngine.matchTrace(trip).catch((error: unknown) => {
+  const legs = await matcher.matchTrace(trip).catch((error: unknown) => {
     if (error instanceof RoutingError) {
       return [];
     }
@@ -38,11 +38,11 @@ async function matchTrip(
 
 /** Matches `pings`, in time order, to roads. */
 export async function buildTrail(
-  routingEngine: RoutingEngine,
+  matcher: TraceMatcher,
   pings: TracePoint[],
 ): Promise<Trail> {
   const {trips, parkedPeriods} = segmentTrail(pings);
-  const sections = (await Promise.all(trips.map(trip => matchTrip(routingEngine, trip)))).flat();
+  const sections = (await Promise.all(trips.map(trip => matchTrip(matcher, trip)))).flat();
   return {
     distanceKm: round(sumBy(sections, section => section.distanceMetres) / 1000, 1),
     startedAt: pings[0]?.at ?? null,

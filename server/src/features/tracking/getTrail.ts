@@ -3,25 +3,19 @@ import type {Dependencies} from '../../dependencies.ts';
 import {addDays, toInstant} from '../../lib/businessTime.ts';
 import {getVehicle} from '../vehicles/listVehicles.ts';
 import {buildTrail} from './buildTrail.ts';
+import {createCachedMatcher} from './createCachedMatcher.ts';
 import type {Trail} from './schemas.ts';
 import {positionPings} from './tables.ts';
 
-export async function getTrail(
-  dependencies: Dependencies,
-  vehicleId: string,
-  date: string,
-): Promise<Trail> {
+export async function getTrail(dependencies: Dependencies, vehicleId: string, date: string): Promise<Trail> {
   const vehicle = await getVehicle(dependencies, vehicleId);
+  const from = toInstant(date, '00:00');
+  const to = toInstant(addDays(date, 1), '00:00');
+  const {at, lat, lng} = positionPings;
   const pings = await dependencies.database
-    .select({at: positionPings.at, lat: positionPings.lat, lng: positionPings.lng})
+    .select({at, lat, lng})
     .from(positionPings)
-    .where(
-      and(
-        eq(positionPings.vehicleId, vehicle.id),
-        gte(positionPings.at, toInstant(date, '00:00')),
-        lt(positionPings.at, toInstant(addDays(date, 1), '00:00')),
-      ),
-    )
-    .orderBy(positionPings.at);
-  return buildTrail(dependencies.routingEngine, pings);
+    .where(and(eq(positionPings.vehicleId, vehicle.id), gte(at, from), lt(at, to)))
+    .orderBy(at);
+  return buildTrail(await createCachedMatcher(dependencies, vehicle.id, from, to), pings);
 }

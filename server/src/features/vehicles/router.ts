@@ -2,13 +2,14 @@ import {z} from 'zod';
 import {defineOperation} from '../../http/operation.ts';
 import {createListSchema} from '../../http/pagination.ts';
 import {STAFF_ROLES} from '../../http/principal.ts';
-import {idParamsSchema} from '../../http/schemas.ts';
+import {dateSchema, idParamsSchema} from '../../http/schemas.ts';
 import type {Feature} from '../Feature.ts';
 import {vehicleErrors} from './errors.ts';
+import {getVehicleLoad} from './getVehicleLoad.ts';
 import {getVehicle, listVehicles} from './listVehicles.ts';
 import {retireVehicle} from './retireVehicle.ts';
 import {createVehicle, updateVehicle} from './saveVehicle.ts';
-import {newVehicleSchema, vehicleSchema, vehicleUpdateSchema} from './schemas.ts';
+import {newVehicleSchema, vehicleLoadSchema, vehicleSchema, vehicleUpdateSchema} from './schemas.ts';
 
 export const vehiclesFeature: Feature = {
   name: 'vehicles',
@@ -40,6 +41,17 @@ export const vehiclesFeature: Feature = {
       params: idParamsSchema,
       response: vehicleSchema,
       handle: ({params}, dependencies) => getVehicle(dependencies, params.id),
+    }),
+    defineOperation({
+      operationId: 'getVehicleLoad',
+      method: 'get',
+      path: '/vehicles/{id}/load',
+      summary: 'Get a vehicle’s load and booking count on a date',
+      access: STAFF_ROLES,
+      params: idParamsSchema,
+      query: z.object({date: dateSchema}),
+      response: vehicleLoadSchema,
+      handle: ({params, query}, dependencies) => getVehicleLoad(dependencies, params.id, query.date),
     }),
     defineOperation({
       operationId: 'createVehicle',

@@ -68,6 +68,16 @@ export const vehicleSchema = z
   })
   .meta({id: 'Vehicle'});
 
+export const vehicleLoadSchema = z
+  .object({
+    volumeM3: z.number().meta({description: 'Peak, over the unfinished bookings'}),
+    weightKg: z.number().meta({description: 'Peak, over the unfinished bookings'}),
+    stopCount: z.int(),
+    bookingCount: z.int().meta({description: 'In any status'}),
+  })
+  .meta({id: 'VehicleLoad'});
+
+export type VehicleLoad = z.output<typeof vehicleLoadSchema>;
 export type NewVehicle = z.output<typeof newVehicleSchema>;
 export type VehicleUpdate = z.output<typeof vehicleUpdateSchema>;
 export type Vehicle = z.output<typeof vehicleSchema>;

@@ -20,13 +20,19 @@ export const attention = {
   lateHours: '{{hours}} h {{minutes}} min late',
   dueWithEta: 'Due by {{windowEnd}}, ETA {{eta}}',
   overdue: 'Was due by {{windowEnd}}',
-  truncated: 'Showing the first {{limit}} of each kind. More appear as you fix these.',
+  truncated: 'Showing {{rowCount}} of {{itemCount, number}}. More appear as you fix these.',
+  stopsLeftTitle: 'Stops left',
+  assignment: {
+    done: '{{ref}} assigned to {{driverName}}',
+    movedOffRoute: '{{ref}} assigned to {{driverName}} and taken off its route',
+    skipped: '{{ref}} wasn’t assigned, because someone else has changed it',
+  },
   actions: {
     openRoute: 'Open route',
     reassign: 'Reassign',
     assign: 'Assign driver',
-    callDriver: 'Call driver',
-    messageDriver: 'Message',
+    call: 'Call {{name}}',
+    seeStops: 'See stops left',
     bookAgain: 'Book again',
   },
   empty: {
