@@ -303,6 +303,14 @@ CREATE TABLE "staff_users" (
 	"active" boolean DEFAULT true NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "matched_trips" (
+	"vehicle_id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"points_hash" text NOT NULL,
+	"legs" jsonb NOT NULL,
+	CONSTRAINT "matched_trips_vehicle_id_started_at_pk" PRIMARY KEY("vehicle_id","started_at")
+);
+--> statement-breakpoint
 CREATE TABLE "position_pings" (
 	"vehicle_id" uuid NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,
@@ -389,6 +397,7 @@ ALTER TABLE "routes" ADD CONSTRAINT "routes_jockey_id_drivers_id_fk" FOREIGN KEY
 ALTER TABLE "routes" ADD CONSTRAINT "routes_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sms_logs" ADD CONSTRAINT "sms_logs_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sms_logs" ADD CONSTRAINT "sms_logs_created_by_staff_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."staff_users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matched_trips" ADD CONSTRAINT "matched_trips_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "position_pings" ADD CONSTRAINT "position_pings_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicle_ratings" ADD CONSTRAINT "vehicle_ratings_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicle_states" ADD CONSTRAINT "vehicle_states_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -55,7 +55,12 @@ export function buildAttention(overrides: Partial<Attention> = {}): Attention {
 export const fleetResponses: CannedResponses = {
   'GET /dispatch/attention': buildAttention(),
   'GET /vehicles/*': buildVehicle(),
-  'GET /vehicles/*/load': {volumeM3: 12.6, weightKg: 740, stopCount: 7, bookingCount: 6} satisfies VehicleLoad,
+  'GET /vehicles/*/load': {
+    volumeM3: 12.6,
+    weightKg: 740,
+    stopCount: 7,
+    bookingCount: 6,
+  } satisfies VehicleLoad,
   'GET /vehicles/*/trail': buildTrail(),
   'GET /vehicles': {items: [buildVehicle()], nextCursor: null} satisfies VehicleList,
   'GET /vehicles/*/tracker-token': {isIssued: false} satisfies AccessTokenStatus,

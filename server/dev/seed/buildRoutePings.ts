@@ -11,7 +11,11 @@ export interface SeededPing extends TracePoint {
 }
 
 /** Returns the drive to each finished stop, and one that is under way to the next stop at `endTime`. */
-function planDrives(route: Route, legs: Leg[], endTime: number): {drives: Drive[]; finishTime: number} {
+function planDrives(
+  route: Route,
+  legs: Leg[],
+  endTime: number,
+): {drives: Drive[]; finishTime: number} {
   const drives: Drive[] = [];
   let departureTime = toInstant(route.date, route.startTime).getTime();
   for (const [index, leg] of legs.entries()) {

@@ -1,8 +1,7 @@
-import {and, inArray} from 'drizzle-orm';
+import {and, eq, min} from 'drizzle-orm';
 import type {Database} from '../../src/db/database.ts';
 import {vehicles} from '../../src/features/vehicles/tables.ts';
 import {createRandom} from './random.ts';
-import {DEMO_REGOS} from './seedCompany.ts';
 
 /** Indexes in rego order. The last three vehicles have no run today. */
 const LATE_VEHICLE_INDEX = 1;
@@ -18,10 +17,12 @@ export interface DemoVehicle {
 
 /** Returns the seed's vehicles, and no vehicle that a user added, each with its part in the demo. */
 export async function listDemoVehicles(database: Database): Promise<DemoVehicle[]> {
+  // The seed inserts its vehicles first, in one statement.
+  const seededAt = database.select({seededAt: min(vehicles.createdAt)}).from(vehicles);
   const rows = await database
     .select()
     .from(vehicles)
-    .where(and(vehicles.active, inArray(vehicles.rego, DEMO_REGOS)))
+    .where(and(vehicles.active, eq(vehicles.createdAt, seededAt)))
     .orderBy(vehicles.rego);
   return rows.map(({id, driverId, rego}, index) => {
     const isOffline = OFFLINE_VEHICLE_INDEXES.includes(index);

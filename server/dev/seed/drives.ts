@@ -14,8 +14,17 @@ export interface Drive {
   durationMs: number;
 }
 
-export function createDrive({polyline, distanceMetres}: Leg, startTime: number, durationMs: number): Drive {
-  return {path: decodePolyline(polyline), distanceMetres, startTime, durationMs: Math.max(durationMs, 1)};
+export function createDrive(
+  {polyline, distanceMetres}: Leg,
+  startTime: number,
+  durationMs: number,
+): Drive {
+  return {
+    path: decodePolyline(polyline),
+    distanceMetres,
+    startTime,
+    durationMs: Math.max(durationMs, 1),
+  };
 }
 
 /** After the drive, the vehicle stands at the end of the path. */

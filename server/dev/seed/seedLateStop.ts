@@ -11,12 +11,16 @@ const WINDOW_DURATION_MS = 60 * 60_000;
 
 /** Gives an upcoming seeded booking on `route` a window that ends 15 to 30 minutes before the vehicle arrives. */
 export async function seedLateStop(dependencies: Dependencies, route: Route): Promise<void> {
-  const [previousStop, stop] = route.stops.filter(({isFinished}) => !isFinished).slice(0, 3).slice(-2);
+  const [previousStop, stop] = route.stops
+    .filter(({isFinished}) => !isFinished)
+    .slice(0, 3)
+    .slice(-2);
   if (!previousStop?.eta || !stop?.bookingId) {
     return;
   }
   const {bookingId} = stop;
-  const arrivalTime = previousStop.eta.getTime() + previousStop.serviceMinutes * 60_000 + stop.travelSeconds * 1000;
+  const arrivalTime =
+    previousStop.eta.getTime() + previousStop.serviceMinutes * 60_000 + stop.travelSeconds * 1000;
   const end = new Date((Math.floor(arrivalTime / QUARTER_HOUR_MS) - 1) * QUARTER_HOUR_MS);
   const start = new Date(end.getTime() - WINDOW_DURATION_MS);
   if (toBusinessDate(start) !== route.date || toBusinessDate(end) !== route.date) {

@@ -19,24 +19,47 @@ import {seedLateStop} from './seedLateStop.ts';
 const PAST_DAY_COUNT = 7;
 const OFFLINE_DURATION_MS = 26 * 60_000;
 
-async function listRecentRoutes(database: Database, vehicleId: string, today: string): Promise<StoredRoute[]> {
+async function listRecentRoutes(
+  database: Database,
+  vehicleId: string,
+  today: string,
+): Promise<StoredRoute[]> {
   const isRecent = between(routes.date, addDays(today, -PAST_DAY_COUNT), today);
   const rows = await database
     .select({id: routes.id})
     .from(routes)
     .where(and(eq(routes.vehicleId, vehicleId), isRecent, eq(routes.isPathEstimated, false)));
-  return loadRoutes(database, rows.map(row => row.id));
+  return loadRoutes(
+    database,
+    rows.map(row => row.id),
+  );
 }
 
-async function savePings(database: Database, vehicle: DemoVehicle, pings: SeededPing[]): Promise<void> {
+async function savePings(
+  database: Database,
+  vehicle: DemoVehicle,
+  pings: SeededPing[],
+): Promise<void> {
   const lastPing = pings.at(-1);
   if (!lastPing) {
     return;
   }
   const {id: vehicleId, driverId, batteryPct} = vehicle;
-  const state = {...lastPing, vehicleId, batteryPct, lastPingAt: lastPing.at, positionAt: lastPing.at};
-  await database.insert(positionPings).values(pings.map(ping => ({...ping, vehicleId}))).onConflictDoNothing();
-  await database.insert(vehicleStates).values(state).onConflictDoUpdate({target: vehicleStates.vehicleId, set: state});
+  const state = {
+    ...lastPing,
+    vehicleId,
+    batteryPct,
+    lastPingAt: lastPing.at,
+    positionAt: lastPing.at,
+  };
+  await database
+    .insert(positionPings)
+    .values(pings.map(ping => ({...ping, vehicleId})))
+    .onConflictDoNothing();
+  await database
+    .insert(vehicleStates)
+    .values(state)
+    .onConflictDoUpdate({target: vehicleStates.vehicleId, set: state});
   if (driverId) {
     await recordHeartbeat(database, driverId, lastPing.at);
   }
@@ -61,7 +84,11 @@ async function seedVehicleTrail(dependencies: Dependencies, vehicle: DemoVehicle
   if (!vehicle.isOffline && lastPing && lastPing.at < now) {
     pings.push({...lastPing, at: now, speedKmh: 0});
   }
-  await savePings(dependencies.database, vehicle, pings.filter(ping => ping.at > lastPingAt));
+  await savePings(
+    dependencies.database,
+    vehicle,
+    pings.filter(ping => ping.at > lastPingAt),
+  );
 }
 
 /** Adds the pings that each demo vehicle would have sent since its last one, for up to a week. */

@@ -6,7 +6,10 @@ interface ApiRequest {
 }
 
 /** Sends a request to the public API and returns its JSON body. Throws on any status but success. */
-export async function callApi<Result>(serverUrl: string, {method, path, token, body}: ApiRequest): Promise<Result> {
+export async function callApi<Result>(
+  serverUrl: string,
+  {method, path, token, body}: ApiRequest,
+): Promise<Result> {
   const response = await fetch(serverUrl + path, {
     method,
     headers: {'content-type': 'application/json', ...(token && {authorization: `Bearer ${token}`})},

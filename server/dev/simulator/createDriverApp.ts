@@ -19,7 +19,8 @@ export interface DriverApp {
 export async function createDriverApp(server: RunningServer, driverId: string): Promise<DriverApp> {
   const token = await getDriverToken(server, driverId);
   return {
-    sendHeartbeat: () => callApi(server.url, {method: 'POST', path: '/driver-api/heartbeat', token}),
+    sendHeartbeat: () =>
+      callApi(server.url, {method: 'POST', path: '/driver-api/heartbeat', token}),
     async listTodayStops() {
       const {items} = await callApi<{items: {stops: DriverStop[]}[]}>(server.url, {
         method: 'GET',
@@ -29,6 +30,11 @@ export async function createDriverApp(server: RunningServer, driverId: string): 
       return items.flatMap(route => route.stops);
     },
     changeStatus: (bookingId, body) =>
-      callApi(server.url, {method: 'POST', path: `/driver-api/bookings/${bookingId}/status`, token, body}),
+      callApi(server.url, {
+        method: 'POST',
+        path: `/driver-api/bookings/${bookingId}/status`,
+        token,
+        body,
+      }),
   };
 }

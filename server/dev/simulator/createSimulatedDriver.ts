@@ -33,9 +33,12 @@ export function createSimulatedDriver(
       await driverApp.changeStatus(stop.booking.id, {status: 'in_transit'});
     }
     const leg = await backgroundRoutingEngine.getLeg(position, stop.address, {avoidTolls: false});
-    const waitMs = toInstant(toBusinessDate(now), stop.windowStart ?? '00:00').getTime() - now.getTime();
+    const waitMs =
+      toInstant(toBusinessDate(now), stop.windowStart ?? '00:00').getTime() - now.getTime();
     const slowestMs = leg.durationSeconds * 1000 * SLOW_TRAFFIC_FACTOR;
-    const durationMs = isLate ? slowestMs : clamp(waitMs, leg.durationSeconds * 1000 * TRAFFIC_FACTOR, slowestMs);
+    const durationMs = isLate
+      ? slowestMs
+      : clamp(waitMs, leg.durationSeconds * 1000 * TRAFFIC_FACTOR, slowestMs);
     return {
       stopId: stop.id,
       drive: createDrive(leg, now.getTime(), durationMs),
@@ -49,7 +52,10 @@ export function createSimulatedDriver(
     }
     if (booking && isPrimary) {
       const hasFailed = createRandom(booking.ref).getBoolean(FAILURE_PROBABILITY);
-      await driverApp.changeStatus(booking.id, hasFailed ? {status: 'failed', failedReason: 'customer_absent'} : {status: 'delivered'});
+      await driverApp.changeStatus(
+        booking.id,
+        hasFailed ? {status: 'failed', failedReason: 'customer_absent'} : {status: 'delivered'},
+      );
     }
     visitedStopIds.add(id);
   }

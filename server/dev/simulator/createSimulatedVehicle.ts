@@ -10,13 +10,21 @@ import {createSimulatedDriver} from './createSimulatedDriver.ts';
 import {getTrackerToken} from './driverTokens.ts';
 
 /** Returns a function that moves the vehicle on from its last position and reports the new one. */
-export async function createSimulatedVehicle(server: RunningServer, vehicle: DemoVehicle): Promise<() => Promise<void>> {
+export async function createSimulatedVehicle(
+  server: RunningServer,
+  vehicle: DemoVehicle,
+): Promise<() => Promise<void>> {
   const trackerToken = await getTrackerToken(server, vehicle.id);
   const advanceDriver = vehicle.driverId
-    ? createSimulatedDriver(server.dependencies, await createDriverApp(server, vehicle.driverId), vehicle)
+    ? createSimulatedDriver(
+        server.dependencies,
+        await createDriverApp(server, vehicle.driverId),
+        vehicle,
+      )
     : null;
   let position: Coordinates =
-    (await getVehicle(server.dependencies, vehicle.id)).position ?? getDemoAddress(DEMO_ADDRESSES.depot);
+    (await getVehicle(server.dependencies, vehicle.id)).position ??
+    getDemoAddress(DEMO_ADDRESSES.depot);
 
   return async () => {
     const {lat, lng, speedKmh} = (await advanceDriver?.(position)) ?? {...position, speedKmh: 0};
@@ -25,6 +33,10 @@ export async function createSimulatedVehicle(server: RunningServer, vehicle: Dem
       coords: {latitude: lat, longitude: lng, speed: speedKmh / 3.6},
       battery: {level: vehicle.batteryPct / 100},
     };
-    await callApi(server.url, {method: 'POST', path: '/tracking/osmand', body: {device_id: trackerToken, location}});
+    await callApi(server.url, {
+      method: 'POST',
+      path: '/tracking/osmand',
+      body: {device_id: trackerToken, location},
+    });
   };
 }

@@ -14,7 +14,9 @@ export async function startFleetSimulator(server: RunningServer): Promise<StopFu
   for (const vehicle of demoVehicles.filter(({isOffline}) => !isOffline)) {
     try {
       const run = await createSimulatedVehicle(server, vehicle);
-      stopFunctions.push(startPeriodicTask({name: 'simulateVehicle', intervalMs: PING_INTERVAL_MS, run}, logger));
+      stopFunctions.push(
+        startPeriodicTask({name: 'simulateVehicle', intervalMs: PING_INTERVAL_MS, run}, logger),
+      );
     } catch (error) {
       logger.warn({err: error, vehicleId: vehicle.id}, 'Vehicle simulation failed to start');
     }

@@ -7,6 +7,10 @@ export const vehicleScreens = (
   <>
     <RootStack.Screen name="FleetMap" component={FleetMapScreen} />
     <RootStack.Screen name="VehicleDetail" component={VehicleDetailScreen} />
-    <RootStack.Screen name="VehicleForm" component={VehicleFormScreen} options={FORM_SCREEN_OPTIONS} />
+    <RootStack.Screen
+      name="VehicleForm"
+      component={VehicleFormScreen}
+      options={FORM_SCREEN_OPTIONS}
+    />
   </>
 );

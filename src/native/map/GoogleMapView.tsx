@@ -1,5 +1,13 @@
 import {noop} from 'es-toolkit';
-import {useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState, type ReactElement} from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {StyleSheet} from 'react-native';
 import MapView, {Polyline, PROVIDER_GOOGLE, type Region} from 'react-native-maps';
 import type {MapViewProps} from '@/shared/services/MapView';
@@ -39,18 +47,27 @@ export function GoogleMapView({
     zoomBy(levelCount) {
       map.current
         ?.getCamera()
-        .then(({zoom = 0}) => map.current?.animateCamera({zoom: zoom + levelCount}, CAMERA_ANIMATION))
+        .then(({zoom = 0}) =>
+          map.current?.animateCamera({zoom: zoom + levelCount}, CAMERA_ANIMATION),
+        )
         // getCamera rejects if the screen closes first.
         .catch(noop);
     },
-    centreOn: position => map.current?.animateCamera({center: toLatLng(position)}, CAMERA_ANIMATION),
-    fitTo: (points, edgePadding) => map.current?.fitToCoordinates(getFitCorners(points), {edgePadding, animated: false}),
+    centreOn: position =>
+      map.current?.animateCamera({center: toLatLng(position)}, CAMERA_ANIMATION),
+    fitTo: (points, edgePadding) =>
+      map.current?.fitToCoordinates(getFitCorners(points), {edgePadding, animated: false}),
   }));
 
   const polylines = useMemo(
     () =>
       paths.map(path => (
-        <Polyline key={path.id} coordinates={path.points.map(toLatLng)} strokeColor={path.color} strokeWidth={4} />
+        <Polyline
+          key={path.id}
+          coordinates={path.points.map(toLatLng)}
+          strokeColor={path.color}
+          strokeWidth={4}
+        />
       )),
     [paths],
   );

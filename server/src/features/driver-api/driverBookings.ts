@@ -2,7 +2,11 @@ import {and, asc, eq} from 'drizzle-orm';
 import type {Database, Transaction} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {requireRecord} from '../../http/commonErrors.ts';
-import {bulkStatusSchema, type BulkStatusInput, type ChangeResult} from '../bookings/bulkSchemas.ts';
+import {
+  bulkStatusSchema,
+  type BulkStatusInput,
+  type ChangeResult,
+} from '../bookings/bulkSchemas.ts';
 import {changeBookingStatus} from '../bookings/changeBookingStatus.ts';
 import {getBooking, getBookings} from '../bookings/getBooking.ts';
 import type {ChangeContext} from '../bookings/insertBookingEvents.ts';
@@ -12,7 +16,11 @@ import {bookings} from '../bookings/tables.ts';
 import {driverApiErrors} from './errors.ts';
 import type {DriverStatusInput} from './schemas.ts';
 
-export function listDriverBookings(database: Database, driverId: string, date: string): Promise<Booking[]> {
+export function listDriverBookings(
+  database: Database,
+  driverId: string,
+  date: string,
+): Promise<Booking[]> {
   const bookingIds = database
     .select({id: bookings.id})
     .from(bookings)
@@ -27,7 +35,11 @@ export async function changeDriverBookingStatus(
   bookingId: string,
   change: DriverStatusInput,
 ): Promise<Booking> {
-  async function changeOwnBooking(transaction: Transaction, context: ChangeContext, input: BulkStatusInput): Promise<ChangeResult> {
+  async function changeOwnBooking(
+    transaction: Transaction,
+    context: ChangeContext,
+    input: BulkStatusInput,
+  ): Promise<ChangeResult> {
     const [booking] = await transaction
       .select({id: bookings.id})
       .from(bookings)
@@ -42,7 +54,10 @@ export async function changeDriverBookingStatus(
   });
   const skipReason = skipped[0]?.reason;
   if (skipReason && skipReason !== `already_${change.status}`) {
-    throw driverApiErrors.create('invalid_transition', `Booking ${bookingId} cannot change to status ${change.status}: ${skipReason}`);
+    throw driverApiErrors.create(
+      'invalid_transition',
+      `Booking ${bookingId} cannot change to status ${change.status}: ${skipReason}`,
+    );
   }
   return getBooking(dependencies.database, bookingId);
 }

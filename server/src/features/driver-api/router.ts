@@ -8,7 +8,12 @@ import {driverTokenOperations} from './driverTokenOperations.ts';
 import {driverApiErrors} from './errors.ts';
 import {listDriverRoutes} from './listDriverRoutes.ts';
 import {recordHeartbeat} from './recordHeartbeat.ts';
-import {dayQuerySchema, driverBookingSchema, driverRouteSchema, driverStatusInputSchema} from './schemas.ts';
+import {
+  dayQuerySchema,
+  driverBookingSchema,
+  driverRouteSchema,
+  driverStatusInputSchema,
+} from './schemas.ts';
 
 export const driverApiFeature: Feature = {
   name: 'driver-api',
@@ -21,7 +26,8 @@ export const driverApiFeature: Feature = {
       path: '/driver-api/heartbeat',
       summary: 'Mark the driver as online for 5 minutes',
       access: ['driver'],
-      handle: ({principal}, {database, clock}) => recordHeartbeat(database, principal.id, clock.now()),
+      handle: ({principal}, {database, clock}) =>
+        recordHeartbeat(database, principal.id, clock.now()),
     }),
     defineOperation({
       operationId: 'listOwnRoutes',

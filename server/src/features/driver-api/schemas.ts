@@ -4,7 +4,9 @@ import {bulkStatusSchema} from '../bookings/bulkSchemas.ts';
 import {bookingSchema} from '../bookings/schemas.ts';
 import {routeSchema} from '../routes/schemas.ts';
 
-export const dayQuerySchema = z.object({date: dateSchema.optional().meta({description: 'Defaults to today'})});
+export const dayQuerySchema = z.object({
+  date: dateSchema.optional().meta({description: 'Defaults to today'}),
+});
 
 export const driverBookingSchema = bookingSchema
   .omit({amount: true, feedbackRating: true, allowedStatuses: true, createdBy: true})

@@ -1,8 +1,5 @@
 import {round, sumBy} from 'es-toolkit';
-import {
-  RoutingError,
-  type TracePoint,
-} from '../../adapters/routing/RoutingEngine.ts';
+import {RoutingError, type TracePoint} from '../../adapters/routing/RoutingEngine.ts';
 import {encodePolyline, getDistanceMetres} from '../../lib/geo.ts';
 import type {TraceMatcher} from './createCachedMatcher.ts';
 import type {Trail} from './schemas.ts';
@@ -21,10 +18,7 @@ function toUnmatchedSection(trip: TracePoint[]): MeasuredSection {
 }
 
 /** Joins the points with straight lines if routing is unavailable or the trip is off the road map. */
-async function matchTrip(
-  matcher: TraceMatcher,
-  trip: TracePoint[],
-): Promise<MeasuredSection[]> {
+async function matchTrip(matcher: TraceMatcher, trip: TracePoint[]): Promise<MeasuredSection[]> {
   const legs = await matcher.matchTrace(trip).catch((error: unknown) => {
     if (error instanceof RoutingError) {
       return [];
@@ -37,10 +31,7 @@ async function matchTrip(
 }
 
 /** Matches `pings`, in time order, to roads. */
-export async function buildTrail(
-  matcher: TraceMatcher,
-  pings: TracePoint[],
-): Promise<Trail> {
+export async function buildTrail(matcher: TraceMatcher, pings: TracePoint[]): Promise<Trail> {
   const {trips, parkedPeriods} = segmentTrail(pings);
   const sections = (await Promise.all(trips.map(trip => matchTrip(matcher, trip)))).flat();
   return {

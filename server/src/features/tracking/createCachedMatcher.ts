@@ -31,7 +31,10 @@ export async function createCachedMatcher(
         await database
           .insert(matchedTrips)
           .values({vehicleId, startedAt: points[0].at, pointsHash, legs})
-          .onConflictDoUpdate({target: [matchedTrips.vehicleId, matchedTrips.startedAt], set: {pointsHash, legs}});
+          .onConflictDoUpdate({
+            target: [matchedTrips.vehicleId, matchedTrips.startedAt],
+            set: {pointsHash, legs},
+          });
       }
       return legs;
     },

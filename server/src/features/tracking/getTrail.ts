@@ -7,7 +7,11 @@ import {createCachedMatcher} from './createCachedMatcher.ts';
 import type {Trail} from './schemas.ts';
 import {positionPings} from './tables.ts';
 
-export async function getTrail(dependencies: Dependencies, vehicleId: string, date: string): Promise<Trail> {
+export async function getTrail(
+  dependencies: Dependencies,
+  vehicleId: string,
+  date: string,
+): Promise<Trail> {
   const vehicle = await getVehicle(dependencies, vehicleId);
   const from = toInstant(date, '00:00');
   const to = toInstant(addDays(date, 1), '00:00');

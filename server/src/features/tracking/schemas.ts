@@ -20,10 +20,16 @@ const presenceChangeSchema = z
   .meta({id: 'DriverPresenceChange'});
 
 export const trackingEventSchemas = [
-  z.object({type: z.literal('vehicle.ping'), vehicles: z.array(vehiclePingSchema), hasOnlineChange: z.boolean().meta({description: 'One of them came online or went offline'})}).meta({
-    id: 'VehiclePingEvent',
-    description: 'The vehicles that have pinged or gone offline since the previous frame',
-  }),
+  z
+    .object({
+      type: z.literal('vehicle.ping'),
+      vehicles: z.array(vehiclePingSchema),
+      hasOnlineChange: z.boolean().meta({description: 'One of them came online or went offline'}),
+    })
+    .meta({
+      id: 'VehiclePingEvent',
+      description: 'The vehicles that have pinged or gone offline since the previous frame',
+    }),
   z.object({type: z.literal('driver.presence'), drivers: z.array(presenceChangeSchema)}).meta({
     id: 'DriverPresenceEvent',
     description: 'The drivers who have come online or gone offline since the previous frame',

@@ -41,7 +41,8 @@ export function startFleetBroadcast({
 
     const states = stateRows.map(row => ({vehicleId: row.vehicleId, ...toVehicleState(row, now)}));
     const vehicles = filterChangedVehicles(states);
-    const hasOnlineChange = filterChangedPresences(states.map(({vehicleId, online}) => ({vehicleId, online}))).length > 0;
+    const hasOnlineChange =
+      filterChangedPresences(states.map(({vehicleId, online}) => ({vehicleId, online}))).length > 0;
     if (vehicles.length > 0) {
       sockets.broadcast(['staff'], {type: 'vehicle.ping', vehicles, hasOnlineChange});
     }

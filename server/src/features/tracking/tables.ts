@@ -21,7 +21,9 @@ export const positionPings = pgTable(
 export const matchedTrips = pgTable(
   'matched_trips',
   {
-    vehicleId: uuid().notNull().references(() => vehicles.id),
+    vehicleId: uuid()
+      .notNull()
+      .references(() => vehicles.id),
     startedAt: instantColumn().notNull(),
     pointsHash: text().notNull(),
     legs: jsonb().$type<Leg[]>().notNull(),

@@ -9,7 +9,12 @@ import {getVehicleLoad} from './getVehicleLoad.ts';
 import {getVehicle, listVehicles} from './listVehicles.ts';
 import {retireVehicle} from './retireVehicle.ts';
 import {createVehicle, updateVehicle} from './saveVehicle.ts';
-import {newVehicleSchema, vehicleLoadSchema, vehicleSchema, vehicleUpdateSchema} from './schemas.ts';
+import {
+  newVehicleSchema,
+  vehicleLoadSchema,
+  vehicleSchema,
+  vehicleUpdateSchema,
+} from './schemas.ts';
 
 export const vehiclesFeature: Feature = {
   name: 'vehicles',
@@ -51,7 +56,8 @@ export const vehiclesFeature: Feature = {
       params: idParamsSchema,
       query: z.object({date: dateSchema}),
       response: vehicleLoadSchema,
-      handle: ({params, query}, dependencies) => getVehicleLoad(dependencies, params.id, query.date),
+      handle: ({params, query}, dependencies) =>
+        getVehicleLoad(dependencies, params.id, query.date),
     }),
     defineOperation({
       operationId: 'createVehicle',

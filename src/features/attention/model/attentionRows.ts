@@ -1,5 +1,9 @@
 import {ATTENTION_GROUP_NAMES, type AttentionGroupName} from '@/entities/attention/attentionGroups';
-import type {Attention, AttentionBooking, AttentionVehicle} from '@/shared/api/generated/api.schemas';
+import type {
+  Attention,
+  AttentionBooking,
+  AttentionVehicle,
+} from '@/shared/api/generated/api.schemas';
 
 export type BookingGroupName = Exclude<AttentionGroupName, 'offline'>;
 
@@ -14,7 +18,10 @@ function listGroupRows(attention: Attention, groupName: AttentionGroupName): Att
 }
 
 /** Returns the rows of `groupName`, or of every group if it is undefined. */
-export function listAttentionRows(attention: Attention, groupName: AttentionGroupName | undefined): AttentionRow[] {
+export function listAttentionRows(
+  attention: Attention,
+  groupName: AttentionGroupName | undefined,
+): AttentionRow[] {
   const groupNames = groupName ? [groupName] : ATTENTION_GROUP_NAMES;
   return groupNames.flatMap(name => listGroupRows(attention, name));
 }

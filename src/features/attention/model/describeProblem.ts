@@ -16,11 +16,15 @@ export function describeProblem(
   if (groupName === 'late') {
     return {
       status: formatLateness(lateMinutes),
-      detail: eta ? i18n.t('attention:dueWithEta', {windowEnd, eta: toBusinessTime(eta)}) : i18n.t('attention:overdue', {windowEnd}),
+      detail: eta
+        ? i18n.t('attention:dueWithEta', {windowEnd, eta: toBusinessTime(eta)})
+        : i18n.t('attention:overdue', {windowEnd}),
     };
   }
   return {
     status: i18n.t(`attention:groups.${groupName}`),
-    detail: failedReason ? i18n.t(`bookingTerms:failedReason.${failedReason}`) : formatWindow(windowStart, windowEnd),
+    detail: failedReason
+      ? i18n.t(`bookingTerms:failedReason.${failedReason}`)
+      : formatWindow(windowStart, windowEnd),
   };
 }

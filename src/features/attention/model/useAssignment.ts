@@ -23,7 +23,11 @@ export function useAssignment(): Assignment {
   const mutation = useMutation({
     mutationFn: (input: {booking: AttentionBooking; driver: DriverSummary}) =>
       sendWithCapacityCheck(overrideCapacity =>
-        assignBookings({bookingIds: [input.booking.id], driverId: input.driver.id, overrideCapacity}),
+        assignBookings({
+          bookingIds: [input.booking.id],
+          driverId: input.driver.id,
+          overrideCapacity,
+        }),
       ),
     meta: {changes: ['bookings', 'routes']},
     onSuccess(result, input) {
@@ -31,7 +35,12 @@ export function useAssignment(): Assignment {
       if (result?.updatedIds.length === 0) {
         showToast(t('assignment.skipped', names), {isError: true});
       } else if (result) {
-        showToast(t(result.removedFromRouteIds.length > 0 ? 'assignment.movedOffRoute' : 'assignment.done', names));
+        showToast(
+          t(
+            result.removedFromRouteIds.length > 0 ? 'assignment.movedOffRoute' : 'assignment.done',
+            names,
+          ),
+        );
       }
     },
     onError: showErrorToast,

@@ -1,7 +1,11 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {ATTENTION_GROUP_NAMES, countAttentionItems, type AttentionGroupName} from '@/entities/attention/attentionGroups';
+import {
+  ATTENTION_GROUP_NAMES,
+  countAttentionItems,
+  type AttentionGroupName,
+} from '@/entities/attention/attentionGroups';
 import type {Attention, AttentionBooking} from '@/shared/api/generated/api.schemas';
 import {Notice} from '@/shared/ui/feedback/Notice';
 import {Chip} from '@/shared/ui/inputs/Chip';
@@ -18,7 +22,12 @@ interface AttentionListProps {
   onRefresh: () => Promise<unknown>;
 }
 
-export function AttentionList({attention, initialGroupName, onAssign, onRefresh}: AttentionListProps): ReactElement {
+export function AttentionList({
+  attention,
+  initialGroupName,
+  onAssign,
+  onRefresh,
+}: AttentionListProps): ReactElement {
   const {t} = useTranslation('attention');
   const [chosenGroupName, setChosenGroupName] = useState(initialGroupName);
   const groupNames = ATTENTION_GROUP_NAMES.filter(name => attention[name].count > 0);
@@ -31,7 +40,12 @@ export function AttentionList({attention, initialGroupName, onAssign, onRefresh}
   return (
     <>
       <ScrollRow>
-        <Chip label={t('groups.all')} count={totalCount} isSelected={!groupName} onPress={() => setChosenGroupName(undefined)} />
+        <Chip
+          label={t('groups.all')}
+          count={totalCount}
+          isSelected={!groupName}
+          onPress={() => setChosenGroupName(undefined)}
+        />
         {groupNames.map(name => (
           <Chip
             key={name}
@@ -56,7 +70,11 @@ export function AttentionList({attention, initialGroupName, onAssign, onRefresh}
           item.groupName === 'offline' ? (
             <OfflineVehicleCard vehicle={item.vehicle} />
           ) : (
-            <BookingProblemCard groupName={item.groupName} booking={item.booking} onAssign={onAssign} />
+            <BookingProblemCard
+              groupName={item.groupName}
+              booking={item.booking}
+              onAssign={onAssign}
+            />
           )
         }
       />

@@ -14,16 +14,32 @@ interface BookingProblemCardProps {
   onAssign: (booking: AttentionBooking) => void;
 }
 
-export function BookingProblemCard({groupName, booking, onAssign}: BookingProblemCardProps): ReactElement {
+export function BookingProblemCard({
+  groupName,
+  booking,
+  onAssign,
+}: BookingProblemCardProps): ReactElement {
   const {t} = useTranslation('attention');
   const navigation = useAppNavigation();
   const {id, ref, customerName, addressText, driver, routeId} = booking;
 
-  const routeActions = routeId ? [{label: t('actions.openRoute'), onPress: () => navigation.navigate('RouteEditor', {routeId})}] : [];
+  const routeActions = routeId
+    ? [
+        {
+          label: t('actions.openRoute'),
+          onPress: () => navigation.navigate('RouteEditor', {routeId}),
+        },
+      ]
+    : [];
   const actionsByGroup = {
     late: [...routeActions, {label: t('actions.reassign'), onPress: () => onAssign(booking)}],
     unassigned: [{label: t('actions.assign'), onPress: () => onAssign(booking)}],
-    failed: [{label: t('actions.bookAgain'), onPress: () => navigation.navigate('NewBooking', {sourceBookingId: id})}],
+    failed: [
+      {
+        label: t('actions.bookAgain'),
+        onPress: () => navigation.navigate('NewBooking', {sourceBookingId: id}),
+      },
+    ],
   };
 
   return (

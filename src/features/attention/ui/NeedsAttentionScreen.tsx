@@ -24,13 +24,26 @@ export function NeedsAttentionScreen({route}: ScreenProps<'NeedsAttention'>): Re
   const {booking, picker, openPicker, assignDriver} = useAssignment();
 
   return (
-    <Screen title={t('title')} subtitle={formatDate(today, 'long')} dataUpdatedAt={query.dataUpdatedAt}>
+    <Screen
+      title={t('title')}
+      subtitle={formatDate(today, 'long')}
+      dataUpdatedAt={query.dataUpdatedAt}>
       <QueryView query={query} skeleton={<RowsSkeleton />}>
         {attention =>
           countAttentionItems(attention) > 0 ? (
-            <AttentionList attention={attention} initialGroupName={route.params?.groupName} onAssign={openPicker} onRefresh={query.refetch} />
+            <AttentionList
+              attention={attention}
+              initialGroupName={route.params?.groupName}
+              onAssign={openPicker}
+              onRefresh={query.refetch}
+            />
           ) : (
-            <EmptyState icon={CircleCheck} tone="success" title={t('empty.title')} message={t('empty.message')} />
+            <EmptyState
+              icon={CircleCheck}
+              tone="success"
+              title={t('empty.title')}
+              message={t('empty.message')}
+            />
           )
         }
       </QueryView>

@@ -25,7 +25,16 @@ interface ProblemCardProps {
   onPress: () => void;
 }
 
-export function ProblemCard({groupName, title, subtitle, status, detail, driver, actions, onPress}: ProblemCardProps): ReactElement {
+export function ProblemCard({
+  groupName,
+  title,
+  subtitle,
+  status,
+  detail,
+  driver,
+  actions,
+  onPress,
+}: ProblemCardProps): ReactElement {
   const {t} = useTranslation('attention');
   const {icon, tone} = ATTENTION_APPEARANCES[groupName];
   return (
@@ -49,10 +58,21 @@ export function ProblemCard({groupName, title, subtitle, status, detail, driver,
       </Touchable>
       <View style={styles.row}>
         {actions.map(action => (
-          <Button key={action.label} {...action} isCompact variant="secondary" style={styles.action} />
+          <Button
+            key={action.label}
+            {...action}
+            isCompact
+            variant="secondary"
+            style={styles.action}
+          />
         ))}
         {driver && (
-          <IconButton variant="tonal" icon={Phone} label={t('actions.call', {name: driver.name})} onPress={() => openDialer(driver.phone)} />
+          <IconButton
+            variant="tonal"
+            icon={Phone}
+            label={t('actions.call', {name: driver.name})}
+            onPress={() => openDialer(driver.phone)}
+          />
         )}
       </View>
     </Card>

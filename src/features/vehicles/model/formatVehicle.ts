@@ -48,7 +48,9 @@ function formatDays(days: number[]): string {
     return i18n.t('vehicles:everyDay');
   }
   const isRange = days.length > 2 && Math.max(...days) - Math.min(...days) === days.length - 1;
-  return isRange ? i18n.t('vehicles:dayRange', {first: names[0], last: names.at(-1)}) : names.join(', ');
+  return isRange
+    ? i18n.t('vehicles:dayRange', {first: names[0] ?? '', last: names.at(-1) ?? ''})
+    : names.join(', ');
 }
 
 /** Mon to Sat, 07:00–17:00 */

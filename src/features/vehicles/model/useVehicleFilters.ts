@@ -23,7 +23,9 @@ export function useVehicleFilters(vehicles: Vehicle[]): VehicleFilters {
   const vehiclesByPresence = useMemo(() => {
     // A plate reads CX-81-LM or CX·81·LM, and is stored without the separators.
     const query = searchText.replace(/[.·-]/g, ' ');
-    const all = vehicles.filter(({rego, driver}) => matchesSearch(`${rego} ${driver?.name ?? ''}`, query));
+    const all = vehicles.filter(({rego, driver}) =>
+      matchesSearch(`${rego} ${driver?.name ?? ''}`, query),
+    );
     return {
       all,
       online: all.filter(vehicle => vehicle.online),

@@ -10,7 +10,12 @@ import {useDiscardGuard} from '@/shared/forms/useDiscardGuard';
 import {useAppNavigation} from '@/shared/navigation/paramLists';
 import {useServices} from '@/shared/services/useServices';
 import {showErrorToast, showToast} from '@/shared/ui/feedback/toastStore';
-import {toVehicleFormValues, toVehicleInput, vehicleFormSchema, type VehicleFormValues} from './vehicleForm';
+import {
+  toVehicleFormValues,
+  toVehicleInput,
+  vehicleFormSchema,
+  type VehicleFormValues,
+} from './vehicleForm';
 import {getVehicleQueryKey} from './vehicleQueries';
 
 interface VehicleFormState {
@@ -33,7 +38,10 @@ export function useVehicleForm(vehicle: Vehicle | undefined): VehicleFormState {
   // The version that the fields were filled from, which a background refetch must not advance.
   const [updatedAt, setUpdatedAt] = useState(vehicle?.updatedAt);
   const [error, setError] = useState<Error | null>(null);
-  const form = useForm({defaultValues: toVehicleFormValues(vehicle), resolver: yupResolver(vehicleFormSchema)});
+  const form = useForm({
+    defaultValues: toVehicleFormValues(vehicle),
+    resolver: yupResolver(vehicleFormSchema),
+  });
   const {allowLeaving} = useDiscardGuard(form.formState.isDirty);
 
   const saveMutation = useMutation({

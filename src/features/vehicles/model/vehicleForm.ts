@@ -26,7 +26,11 @@ export const vehicleFormSchema: ObjectSchema<VehicleFormValues> = object({
     start: string().defined(),
     end: string()
       .defined()
-      .test('afterStart', i18n.t('errors:invalid_schedule'), (end, {parent}) => end > (parent as VehicleSchedule).start),
+      .test(
+        'afterStart',
+        i18n.t('errors:invalid_schedule'),
+        (end, {parent}) => end > (parent as VehicleSchedule).start,
+      ),
   }),
 });
 

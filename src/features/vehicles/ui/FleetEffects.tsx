@@ -9,7 +9,10 @@ const MIN_REFETCH_INTERVAL_MS = 2000;
 
 function useThrottledInvalidation(resource: Resource): () => void {
   const queryClient = useQueryClient();
-  return useThrottledCallback(() => invalidateResources(queryClient, [resource]), MIN_REFETCH_INTERVAL_MS);
+  return useThrottledCallback(
+    () => invalidateResources(queryClient, [resource]),
+    MIN_REFETCH_INTERVAL_MS,
+  );
 }
 
 /** Applies pings without a request, and refetches counts and lists when an online state changes. */

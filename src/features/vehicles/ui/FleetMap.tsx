@@ -35,7 +35,9 @@ export function FleetMap({vehicles}: {vehicles: Vehicle[]}): ReactElement {
       />
       <View style={[styles.overlay, {bottom: bottomInset + ATTRIBUTION_HEIGHT}]}>
         {selectedVehicle && <VehicleCard vehicle={selectedVehicle} />}
-        {!selectedVehicle && unlocatedCount > 0 && <Notice tone="primary" message={t('map.unlocated', {count: unlocatedCount})} />}
+        {!selectedVehicle && unlocatedCount > 0 && (
+          <Notice tone="primary" message={t('map.unlocated', {count: unlocatedCount})} />
+        )}
         {visibleVehicles.length === 0 && (
           <Notice
             tone="primary"

@@ -23,7 +23,12 @@ export function LoadMeter({label, value, limit, formatLimit}: LoadMeterProps): R
         label={isOverLimit ? t('load.overLimit', {label}) : label}
         value={t('load.usage', {value: valueText, limit: formatLimit(limit)})}
       />
-      <ProgressBar label={label} value={value ?? 0} max={limit} tone={isOverLimit ? 'danger' : 'primary'} />
+      <ProgressBar
+        label={label}
+        value={value ?? 0}
+        max={limit}
+        tone={isOverLimit ? 'danger' : 'primary'}
+      />
     </View>
   );
 }

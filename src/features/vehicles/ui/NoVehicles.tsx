@@ -10,7 +10,11 @@ export function NoVehicles(): ReactElement {
   const {t} = useTranslation('vehicles');
   const navigation = useAppNavigation();
   const isAdmin = useIsAdmin();
-  const addAction = {icon: Plus, label: t('add'), onPress: () => navigation.navigate('VehicleForm')};
+  const addAction = {
+    icon: Plus,
+    label: t('add'),
+    onPress: () => navigation.navigate('VehicleForm'),
+  };
   return (
     <EmptyState
       icon={Truck}

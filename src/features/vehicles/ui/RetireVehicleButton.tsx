@@ -13,7 +13,10 @@ interface RetireVehicleButtonProps {
   onRetired: () => void;
 }
 
-export function RetireVehicleButton({vehicle: {id, rego}, onRetired}: RetireVehicleButtonProps): ReactElement {
+export function RetireVehicleButton({
+  vehicle: {id, rego},
+  onRetired,
+}: RetireVehicleButtonProps): ReactElement {
   const {t} = useTranslation('vehicles');
   const mutation = useMutation({
     mutationFn: () => retireVehicle(id),

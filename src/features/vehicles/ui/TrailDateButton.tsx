@@ -25,7 +25,10 @@ export function TrailDateButton({date, today, onChange}: TrailDateButtonProps): 
 
   return (
     <>
-      <Touchable aria-label={`${t('trail.date')}, ${dateText}`} onPress={picker.open} style={styles.button}>
+      <Touchable
+        aria-label={`${t('trail.date')}, ${dateText}`}
+        onPress={picker.open}
+        style={styles.button}>
         <CalendarDays size={16} color={colors.textPrimary} />
         <AppText variant="label">{dateText}</AppText>
         <ChevronDown size={16} color={colors.textPrimary} />

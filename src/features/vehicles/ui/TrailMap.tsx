@@ -21,12 +21,19 @@ export function TrailMap({vehicle}: {vehicle: Vehicle}): ReactElement {
   const trail = trailQuery.data;
 
   const paths = useMemo(
-    () => trail?.sections.map(({polyline}, index) => ({id: String(index), points: decodePolyline(polyline), color})),
+    () =>
+      trail?.sections.map(({polyline}, index) => ({
+        id: String(index),
+        points: decodePolyline(polyline),
+        color,
+      })),
     [trail, color],
   );
   const parkedMarkers = useMemo(() => trail?.parkedPeriods.map(createParkedMarker) ?? [], [trail]);
   const markers =
-    date === today && vehicle.position ? [...parkedMarkers, createVehicleMarker(vehicle, vehicle.position)] : parkedMarkers;
+    date === today && vehicle.position
+      ? [...parkedMarkers, createVehicleMarker(vehicle, vehicle.position)]
+      : parkedMarkers;
 
   function showMarkerLabel(markerId: string): void {
     const pressedMarker = markers.find(marker => marker.id === markerId);

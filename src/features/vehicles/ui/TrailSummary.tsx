@@ -27,7 +27,9 @@ export function TrailSummary({query}: {query: UseQueryResult<Trail>}): ReactElem
           {query.data ? describeTrail(query.data) : t('trail.loadFailure')}
         </AppText>
       )}
-      {query.isLoadingError && <TextButton label={t('common:actions.retry')} onPress={() => void query.refetch()} />}
+      {query.isLoadingError && (
+        <TextButton label={t('common:actions.retry')} onPress={() => void query.refetch()} />
+      )}
     </View>
   );
 }

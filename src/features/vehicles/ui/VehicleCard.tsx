@@ -20,7 +20,10 @@ export const VehicleCard = memo(function VehicleCard({vehicle}: {vehicle: Vehicl
   const isBatteryLow = online && batteryPct !== null && batteryPct <= LOW_BATTERY_PERCENT;
 
   return (
-    <Card variant="list" onPress={() => navigation.navigate('VehicleDetail', {vehicleId: id})} style={styles.card}>
+    <Card
+      variant="list"
+      onPress={() => navigation.navigate('VehicleDetail', {vehicleId: id})}
+      style={styles.card}>
       <IconTile icon={Truck} tone={online ? 'primary' : 'neutral'} />
       <View style={styles.text}>
         <AppText variant="rowTitle" weight="bold">
@@ -35,7 +38,10 @@ export const VehicleCard = memo(function VehicleCard({vehicle}: {vehicle: Vehicl
           </AppText>
         )}
       </View>
-      <Pill label={t(online ? 'common:online' : 'common:offline')} tone={online ? 'success' : 'neutral'} />
+      <Pill
+        label={t(online ? 'common:online' : 'common:offline')}
+        tone={online ? 'success' : 'neutral'}
+      />
     </Card>
   );
 });

@@ -15,7 +15,10 @@ import {VehicleDetail} from './VehicleDetail';
 
 const PING_AGE_INTERVAL_MS = 5000;
 
-export function VehicleDetailScreen({route, navigation}: ScreenProps<'VehicleDetail'>): ReactElement {
+export function VehicleDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'VehicleDetail'>): ReactElement {
   const {t} = useTranslation('vehicles');
   const {vehicleId} = route.params;
   const isAdmin = useIsAdmin();
@@ -32,7 +35,11 @@ export function VehicleDetailScreen({route, navigation}: ScreenProps<'VehicleDet
       actions={
         isAdmin &&
         vehicle?.active && (
-          <IconButton icon={Pencil} label={t('form.editTitle')} onPress={() => navigation.navigate('VehicleForm', {vehicleId})} />
+          <IconButton
+            icon={Pencil}
+            label={t('form.editTitle')}
+            onPress={() => navigation.navigate('VehicleForm', {vehicleId})}
+          />
         )
       }>
       <QueryView query={{data: vehicle, error, refetch}} skeleton={<SectionsSkeleton />}>

@@ -10,7 +10,12 @@ export function VehicleFilterBar({filters}: {filters: VehicleFilters}): ReactEle
   const {t} = useTranslation('vehicles');
   return (
     <>
-      <SearchField label={t('search')} value={filters.searchText} onChangeText={filters.setSearchText} style={styles.search} />
+      <SearchField
+        label={t('search')}
+        value={filters.searchText}
+        onChangeText={filters.setSearchText}
+        style={styles.search}
+      />
       <ScrollRow>
         {PRESENCE_FILTERS.map(presence => (
           <Chip

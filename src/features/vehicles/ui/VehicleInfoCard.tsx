@@ -40,7 +40,9 @@ export function VehicleInfoCard({vehicle, todayBookingCount}: VehicleInfoCardPro
         <ListRow
           icon={Package}
           title={t('common:navigation.Bookings')}
-          subtitle={todayBookingCount === undefined ? undefined : t('bookingsToday', {todayBookingCount})}
+          subtitle={
+            todayBookingCount === undefined ? undefined : t('bookingsToday', {todayBookingCount})
+          }
           onPress={() =>
             navigation.navigate('BookingList', {
               title: t('common:navigation.Bookings'),

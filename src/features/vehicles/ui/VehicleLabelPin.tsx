@@ -16,7 +16,11 @@ export function VehicleLabelPin({rego, isOnline, isSelected}: VehicleLabelPinPro
   return (
     <View collapsable={false} style={styles.target}>
       <View style={[styles.pin, !isOnline && styles.offline, isSelected && styles.selected]}>
-        <AppText variant="footnote" weight="bold" color={isSelected ? 'onAccent' : textColor} allowFontScaling={false}>
+        <AppText
+          variant="footnote"
+          weight="bold"
+          color={isSelected ? 'onAccent' : textColor}
+          allowFontScaling={false}>
           {rego}
         </AppText>
       </View>

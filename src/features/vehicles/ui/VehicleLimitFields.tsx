@@ -13,8 +13,20 @@ export function VehicleLimitFields({control}: {control: Control<VehicleFormValue
     <Card>
       <CardHeader title={t('form.limits')} />
       <Columns>
-        <FormTextField control={control} name="capacityM3" label={t('form.capacity')} suffix="m³" inputMode="decimal" />
-        <FormTextField control={control} name="maxWeightKg" label={t('form.maxWeight')} suffix="kg" inputMode="decimal" />
+        <FormTextField
+          control={control}
+          name="capacityM3"
+          label={t('form.capacity')}
+          suffix="m³"
+          inputMode="decimal"
+        />
+        <FormTextField
+          control={control}
+          name="maxWeightKg"
+          label={t('form.maxWeight')}
+          suffix="kg"
+          inputMode="decimal"
+        />
       </Columns>
       <FormTextField
         control={control}

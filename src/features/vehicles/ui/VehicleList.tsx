@@ -31,11 +31,23 @@ export function VehicleList({vehicles, onRefresh}: VehicleListProps): ReactEleme
     <>
       <VehicleFilterBar filters={filters} />
       {visibleVehicles.length > 0 ? (
-        <CardList isBelowFilters hasFloatingButton={isAdmin} data={visibleVehicles} renderItem={renderVehicle} onRefresh={onRefresh} />
+        <CardList
+          isBelowFilters
+          hasFloatingButton={isAdmin}
+          data={visibleVehicles}
+          renderItem={renderVehicle}
+          onRefresh={onRefresh}
+        />
       ) : (
         <NoResults onClear={filters.clearFilters} />
       )}
-      {isAdmin && <FloatingButton icon={Plus} label={t('add')} onPress={() => navigation.navigate('VehicleForm')} />}
+      {isAdmin && (
+        <FloatingButton
+          icon={Plus}
+          label={t('add')}
+          onPress={() => navigation.navigate('VehicleForm')}
+        />
+      )}
     </>
   );
 }

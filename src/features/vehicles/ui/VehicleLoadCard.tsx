@@ -16,9 +16,24 @@ export function VehicleLoadCard({vehicle, load}: VehicleLoadCardProps): ReactEle
   return (
     <Card>
       <SectionLabel label={t('load.title')} />
-      <LoadMeter label={t('load.volume')} value={load?.volumeM3} limit={vehicle.capacityM3} formatLimit={formatVolume} />
-      <LoadMeter label={t('load.weight')} value={load?.weightKg} limit={vehicle.maxWeightKg} formatLimit={formatWeight} />
-      <LoadMeter label={t('load.stops')} value={load?.stopCount} limit={vehicle.maxStops} formatLimit={formatNumber} />
+      <LoadMeter
+        label={t('load.volume')}
+        value={load?.volumeM3}
+        limit={vehicle.capacityM3}
+        formatLimit={formatVolume}
+      />
+      <LoadMeter
+        label={t('load.weight')}
+        value={load?.weightKg}
+        limit={vehicle.maxWeightKg}
+        formatLimit={formatWeight}
+      />
+      <LoadMeter
+        label={t('load.stops')}
+        value={load?.stopCount}
+        limit={vehicle.maxStops}
+        formatLimit={formatNumber}
+      />
     </Card>
   );
 }

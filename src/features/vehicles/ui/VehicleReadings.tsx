@@ -16,14 +16,22 @@ export function VehicleReadings({vehicle}: {vehicle: Vehicle}): ReactElement {
   const isBatteryLow = batteryPct !== null && batteryPct <= LOW_BATTERY_PERCENT;
   return (
     <View style={styles.row}>
-      <ReadingTile icon={Gauge} label={t('speed')} value={online && speedKmh !== null ? formatSpeed(speedKmh) : null} />
+      <ReadingTile
+        icon={Gauge}
+        label={t('speed')}
+        value={online && speedKmh !== null ? formatSpeed(speedKmh) : null}
+      />
       <ReadingTile
         icon={isBatteryLow ? BatteryLow : BatteryMedium}
         label={t('battery')}
         value={batteryPct === null ? null : `${batteryPct}%`}
         tone={isBatteryLow ? 'danger' : undefined}
       />
-      <ReadingTile icon={Star} label={t('rating')} value={rating === null ? null : formatNumber(rating, 1, 1)} />
+      <ReadingTile
+        icon={Star}
+        label={t('rating')}
+        value={rating === null ? null : formatNumber(rating, 1, 1)}
+      />
     </View>
   );
 }

@@ -12,7 +12,11 @@ import {Columns} from '@/shared/ui/layout/Columns';
 import {WEEKDAY_NAMES} from '../model/formatVehicle';
 import type {VehicleFormValues} from '../model/vehicleForm';
 
-export function VehicleScheduleFields({control}: {control: Control<VehicleFormValues>}): ReactElement {
+export function VehicleScheduleFields({
+  control,
+}: {
+  control: Control<VehicleFormValues>;
+}): ReactElement {
   const {t} = useTranslation('vehicles');
   const days = useController({control, name: 'schedule.days'});
   const start = useController({control, name: 'schedule.start', rules: {deps: 'schedule.end'}});
@@ -35,7 +39,12 @@ export function VehicleScheduleFields({control}: {control: Control<VehicleFormVa
         </ChipGroup>
       </FieldFrame>
       <Columns>
-        <DateTimeField mode="time" label={t('form.start')} value={start.field.value} onChange={start.field.onChange} />
+        <DateTimeField
+          mode="time"
+          label={t('form.start')}
+          value={start.field.value}
+          onChange={start.field.onChange}
+        />
         <DateTimeField
           mode="time"
           label={t('form.end')}

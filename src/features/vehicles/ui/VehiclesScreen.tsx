@@ -14,7 +14,7 @@ export function VehiclesScreen({navigation}: TabScreenProps<'Vehicles'>): ReactE
   const {t} = useTranslation(['vehicles', 'common']);
   const query = useVehicleList();
   const vehicleCount = query.data?.length ?? 0;
-  const onlineCount = query.data?.filter(vehicle => vehicle.online).length;
+  const onlineCount = query.data?.filter(vehicle => vehicle.online).length ?? 0;
 
   return (
     <Screen
@@ -22,9 +22,21 @@ export function VehiclesScreen({navigation}: TabScreenProps<'Vehicles'>): ReactE
       title={t('common:navigation.Vehicles')}
       subtitle={vehicleCount > 0 ? t('onlineCount', {onlineCount, vehicleCount}) : undefined}
       dataUpdatedAt={query.dataUpdatedAt}
-      actions={<IconButton icon={MapIcon} label={t('map.title')} onPress={() => navigation.navigate('FleetMap')} />}>
+      actions={
+        <IconButton
+          icon={MapIcon}
+          label={t('map.title')}
+          onPress={() => navigation.navigate('FleetMap')}
+        />
+      }>
       <QueryView query={query} skeleton={<RowsSkeleton />}>
-        {vehicles => (vehicles.length > 0 ? <VehicleList vehicles={vehicles} onRefresh={query.refetch} /> : <NoVehicles />)}
+        {vehicles =>
+          vehicles.length > 0 ? (
+            <VehicleList vehicles={vehicles} onRefresh={query.refetch} />
+          ) : (
+            <NoVehicles />
+          )
+        }
       </QueryView>
     </Screen>
   );

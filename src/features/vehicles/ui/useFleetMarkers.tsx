@@ -33,7 +33,10 @@ export function useFleetMarkers(vehicles: Vehicle[], selectedId: string | null):
     }
     const isSelected = vehicle.id === selectedId;
     const cachedMarker = markerCache.get(vehicle.id);
-    if (cachedMarker?.position === vehicle.position && cachedMarker.appearanceKey === getAppearanceKey(vehicle, isSelected)) {
+    if (
+      cachedMarker?.position === vehicle.position &&
+      cachedMarker.appearanceKey === getAppearanceKey(vehicle, isSelected)
+    ) {
       return cachedMarker;
     }
     const marker = createMarker(vehicle, vehicle.position, isSelected);

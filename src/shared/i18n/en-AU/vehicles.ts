@@ -109,6 +109,7 @@ export const vehicles = {
 export const vehicleErrors = {
   invalid_rego: 'Use up to 10 letters and numbers, like CX81LM',
   invalid_schedule: 'Must be after the start',
+  invalid_transition: 'This booking can’t move to that status.',
   rego_in_use: 'Another vehicle has this rego',
   driver_has_vehicle: 'This driver has another vehicle. Take them off that one first.',
   vehicle_driver_removed: 'This driver has been removed. Choose another.',
