@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {uniqBy} from 'es-toolkit';
 import type {Address} from '../../http/schemas.ts';
 import {getPrimaryStopKind, SERVICE_MINUTES} from '../bookings/bookingStops.ts';
-import {FINAL_STATUSES} from '../bookings/fieldSchemas.ts';
+import {isFinalStatus} from '../bookings/statusTransitions.ts';
 import type {BookingRow} from '../bookings/tables.ts';
 import {isSamePoint} from '../travel-times/pointKey.ts';
 
@@ -35,7 +35,7 @@ export interface RoutePlan {
 }
 
 export function isBookingFinished({status}: Pick<BookingRow, 'status'>): boolean {
-  return FINAL_STATUSES.some(finalStatus => finalStatus === status);
+  return isFinalStatus(status);
 }
 
 export function isPrimaryStop({booking, kind}: PlannedStop): boolean {

@@ -1,4 +1,32 @@
-export const routes = {} as const;
+export const routes = {
+  depot: 'Depot',
+  noDriver: 'No driver',
+  noJockey: 'No jockey',
+  jockeyName: 'Jockey: {{name}}',
+  status: {
+    empty: 'No stops',
+    finished: 'Finished',
+    unfinished: 'Unfinished',
+    late: '{{count}} late',
+    starts: 'Starts {{startTime}}',
+    onTime: 'On time',
+  },
+  card: {
+    progress: 'Progress',
+    stopsDone: 'Stops done',
+    stopsDoneValue: '{{finishedStopCount}} of {{stopCount}}',
+    distance: 'Distance',
+    total: 'Total',
+  },
+  refusals: {
+    booking_already_routed: '{{subject}} is already on a route.',
+    booking_not_routable: '{{subject}} is finished or cancelled, so it can’t go on a route.',
+    booking_on_other_date: '{{subject}} is booked for another day.',
+    pickup_after_dropoff: '{{subject}} must be picked up before it’s dropped off.',
+    stop_needs_toll: '{{subject}} can’t be reached without a toll road.',
+    stop_unreachable: 'No road reaches {{subject}}. Check the address.',
+  },
+} as const;
 
 export const routeErrors = {
   booking_already_routed: 'A booking is already on a route.',
