@@ -1,4 +1,5 @@
 import type {Adapters} from '../dependencies.ts';
+import {closePdfProcesses} from '../documents/renderPdf.ts';
 import {closeSolverProcesses} from '../solver/solveInProcess.ts';
 
 /** Closes the connections and child processes that would keep the process running. */
@@ -12,5 +13,6 @@ export async function closeAdapters({
     backgroundRoutingEngine.close(),
     smsGateway?.close(),
     closeSolverProcesses(),
+    closePdfProcesses(),
   ]);
 }

@@ -8,9 +8,9 @@ export function formatMoney(cents: number): string {
   return moneyFormat.format(cents / 100);
 }
 
-/** Formats as 1,250.5 kg, with a non-breaking space. */
+/** Formats as 1,250.5 kg. */
 export function formatQuantity(value: number, unit: string): string {
-  return `${quantityFormat.format(value)}\u00A0${unit}`;
+  return `${quantityFormat.format(value)} ${unit}`;
 }
 
 /** Formats `date` (YYYY-MM-DD) with Luxon's `format` tokens. */

@@ -11,6 +11,7 @@ import {company, companyErrors} from './en-AU/company';
 import {customers, customerErrors} from './en-AU/customers';
 import {dayPlan, dayPlanErrors} from './en-AU/dayPlan';
 import {dispatch, dispatchErrors} from './en-AU/dispatch';
+import {documents, documentErrors} from './en-AU/documents';
 import {drivers, driverErrors} from './en-AU/drivers';
 import {notifications} from './en-AU/notifications';
 import {rateCards} from './en-AU/rateCards';
@@ -31,6 +32,7 @@ const errors = {
   ...customerErrors,
   ...dayPlanErrors,
   ...dispatchErrors,
+  ...documentErrors,
   ...driverErrors,
   ...reportErrors,
   ...routeErrors,
@@ -51,6 +53,7 @@ export const resources = {
   customers,
   dayPlan,
   dispatch,
+  documents,
   drivers,
   errors,
   notifications,
