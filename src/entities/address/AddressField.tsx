@@ -1,6 +1,6 @@
-import {useState, type ReactElement} from 'react';
+import {useState, type ReactElement, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View, type TextInputInstance} from 'react-native';
 import type {Address} from '@/shared/api/generated/api.schemas';
 import type {FieldFrameProps} from '@/shared/ui/inputs/FieldFrame';
 import {SearchField} from '@/shared/ui/inputs/SearchField';
@@ -14,6 +14,7 @@ interface AddressFieldProps extends FieldFrameProps {
   onChange: (address: Address | null) => void;
   /** Offers this customer's recent addresses first. */
   customerId?: string;
+  ref?: Ref<TextInputInstance>;
 }
 
 /** An address search with its suggestions below it. */
@@ -21,6 +22,7 @@ export function AddressField({
   value,
   onChange,
   customerId,
+  ref,
   ...frameProps
 }: AddressFieldProps): ReactElement {
   const {t} = useTranslation('bookingForm');
@@ -53,6 +55,7 @@ export function AddressField({
       <SearchField
         isLabelHidden={false}
         {...frameProps}
+        ref={ref}
         isCompact={false}
         autoFocus={shouldFocus}
         autoComplete="off"

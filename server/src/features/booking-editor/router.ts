@@ -3,10 +3,12 @@ import {createListSchema} from '../../http/pagination.ts';
 import {STAFF_ROLES} from '../../http/principal.ts';
 import {idParamsSchema} from '../../http/schemas.ts';
 import {bookingSchema} from '../bookings/schemas.ts';
+import {customerSchema} from '../customers/schemas.ts';
 import type {Feature} from '../Feature.ts';
 import {createBooking} from './createBooking.ts';
 import {bookingEditorErrors} from './errors.ts';
 import {getBookingRow} from './getBookingRow.ts';
+import {listFrequentCustomers} from './listFrequentCustomers.ts';
 import {listRecentAddresses, recentAddressSchema} from './listRecentAddresses.ts';
 import {quoteBooking} from './quoteBooking.ts';
 import {
@@ -59,6 +61,18 @@ export const bookingEditorFeature: Feature = {
           : undefined;
         return quoteBooking(dependencies, body, savedBooking);
       },
+    }),
+    defineOperation({
+      operationId: 'listFrequentCustomers',
+      method: 'get',
+      path: '/customers/frequent',
+      summary: 'List the customers who have the most of the latest bookings',
+      access: STAFF_ROLES,
+      response: createListSchema(customerSchema).meta({id: 'FrequentCustomerList'}),
+      handle: async (_input, {database}) => ({
+        items: await listFrequentCustomers(database),
+        nextCursor: null,
+      }),
     }),
     defineOperation({
       operationId: 'listRecentAddresses',

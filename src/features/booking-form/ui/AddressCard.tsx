@@ -25,6 +25,7 @@ export function AddressCard({end}: {end: 'pickup' | 'dropoff'}): ReactElement {
       {isWarehouse && error ? <Notice tone="danger" message={error} /> : null}
       {!isWarehouse && (
         <AddressField
+          ref={field.ref}
           isLabelHidden
           label={t(`address.${end}`)}
           customerId={customerId}

@@ -1,7 +1,7 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import {useState, type ReactElement} from 'react';
+import {useState, type ReactElement, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCustomerList} from '@/entities/customer/useCustomerList';
+import type {TextInputInstance} from 'react-native';
 import type {Customer} from '@/shared/api/generated/api.schemas';
 import {formatPhone} from '@/shared/lib/phone';
 import {joinParts} from '@/shared/lib/text';
@@ -11,17 +11,18 @@ import {ListRow} from '@/shared/ui/display/ListRow';
 import {RetryNotice} from '@/shared/ui/feedback/RetryNotice';
 import {RowsSkeleton} from '@/shared/ui/feedback/RowsSkeleton';
 import {SearchField} from '@/shared/ui/inputs/SearchField';
+import {useCustomerSuggestions} from '../model/useCustomerSuggestions';
 import {FormCard} from './FormCard';
 
-const MAX_RESULT_COUNT = 12;
-
 interface CustomerSearchCardProps {
+  inputRef: Ref<TextInputInstance>;
   error?: string;
   onSelect: (customer: Customer) => void;
   onCreate: (searchText: string) => void;
 }
 
 export function CustomerSearchCard({
+  inputRef,
   error,
   onSelect,
   onCreate,
@@ -29,12 +30,13 @@ export function CustomerSearchCard({
   const {t} = useTranslation(['bookingForm', 'customers']);
   const [text, setText] = useState('');
   const q = text.trim();
-  const query = useCustomerList({q: q || undefined, limit: MAX_RESULT_COUNT});
-  const hasNoMatch = q !== '' && query.data?.length === 0;
+  const {customers, isLoading, searchQuery} = useCustomerSuggestions(q);
+  const hasNoMatch = q !== '' && customers.length === 0 && !isLoading && !searchQuery.error;
 
   return (
     <FormCard title={t('steps.customer')}>
       <SearchField
+        ref={inputRef}
         isCompact={false}
         label={t('customer.search')}
         placeholder={t('customer.searchPlaceholder')}
@@ -51,8 +53,8 @@ export function CustomerSearchCard({
           subtitle={hasNoMatch ? t('customer.noMatch', {text: q}) : t('customer.createHint')}
           onPress={() => onCreate(q)}
         />
-        {query.isLoading && <RowsSkeleton variant="rows" rowCount={4} />}
-        {query.data?.map(customer => (
+        {isLoading && <RowsSkeleton variant="rows" rowCount={4} />}
+        {customers.map(customer => (
           <ListRow
             key={customer.id}
             leading={<Avatar name={customer.name} size={40} />}
@@ -66,7 +68,7 @@ export function CustomerSearchCard({
           />
         ))}
       </DividedRows>
-      <RetryNotice query={query} />
+      <RetryNotice query={searchQuery} />
     </FormCard>
   );
 }

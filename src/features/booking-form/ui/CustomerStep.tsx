@@ -38,7 +38,12 @@ export function CustomerStep({
       )}
       {newCustomer.isOpen && <NewCustomerCard newCustomer={newCustomer} />}
       {!hasCustomer && !newCustomer.isOpen && (
-        <CustomerSearchCard error={error} onSelect={selectCustomer} onCreate={newCustomer.open} />
+        <CustomerSearchCard
+          inputRef={field.ref}
+          error={error}
+          onSelect={selectCustomer}
+          onCreate={newCustomer.open}
+        />
       )}
     </>
   );

@@ -30,18 +30,18 @@ export interface GnafAddress {
   lng: number;
 }
 
-function normalizeValue(value: string): string {
-  return value
-    .trim()
-    .replace(/^"(.*)"$/, '$1')
-    .replaceAll(/\s+/g, ' ')
-    .trim()
-    .toUpperCase();
+/** No G-NAF value contains a pipe, and its quotation marks are not escaped, so CSV quoting does not apply. */
+function splitLine(line: string): string[] {
+  return line.toUpperCase().split('|');
 }
 
-/** Returns the column names in `record`, or throws if a required one is missing. */
-export function parseGnafHeader(record: string[]): string[] {
-  const header = record.map(value => normalizeValue(value).replaceAll(' ', '_'));
+function normalizeValue(value: string): string {
+  return value.replaceAll(/[\s"]+/g, ' ').trim();
+}
+
+/** Returns the column names in `line`, or throws if a required one is missing. */
+export function parseGnafHeader(line: string): string[] {
+  const header = splitLine(line).map(value => normalizeValue(value).replaceAll(' ', '_'));
   const missingColumns = REQUIRED_COLUMNS.filter(column => !header.includes(column));
   if (missingColumns.length > 0) {
     throw new Error(
@@ -51,7 +51,8 @@ export function parseGnafHeader(record: string[]): string[] {
   return header;
 }
 
-export function parseGnafRecord(header: string[], record: string[]): GnafAddress {
+export function parseGnafRecord(header: string[], line: string): GnafAddress {
+  const record = splitLine(line);
   if (record.length !== header.length) {
     throw new Error(`expected ${header.length} columns, found ${record.length}`);
   }

@@ -1,13 +1,13 @@
+import {createInterface} from 'node:readline';
 import type {Readable} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
-import {parse} from 'csv-parse';
 import type pg from 'pg';
 import {from as copyFrom} from 'pg-copy-streams';
 import {parseGnafHeader, parseGnafRecord, type GnafAddress} from './parseGnafRecord.ts';
 
 const PROGRESS_INTERVAL_ROWS = 250_000;
 const COPY_CHUNK_LENGTH = 64 * 1024;
-const MAX_LINE_BYTES = 64 * 1024;
+const EMPTY_LINE = /^[\s|"]*$/;
 
 export type ProgressListener = (message: string) => void;
 
@@ -28,28 +28,28 @@ export async function stageAddresses(
   let header: string[] | undefined;
   let rowCount = 0;
 
-  function convertRecord(record: string[]): string {
-    if (record.every(value => value.trim() === '')) {
+  function convertLine(line: string): string {
+    if (EMPTY_LINE.test(line)) {
       return '';
     }
     if (!header) {
-      header = parseGnafHeader(record);
+      header = parseGnafHeader(line);
       return '';
     }
     rowCount++;
     if (rowCount % PROGRESS_INTERVAL_ROWS === 0) {
       onProgress(`Read ${rowCount.toLocaleString('en-AU')} rows`);
     }
-    return toCopyLine(parseGnafRecord(header, record));
+    return toCopyLine(parseGnafRecord(header, line));
   }
 
-  async function* convertRecords(records: AsyncIterable<string[]>): AsyncGenerator<string> {
+  async function* convertLines(): AsyncGenerator<string> {
     let lineNumber = 0;
     let chunk = '';
-    for await (const record of records) {
+    for await (const line of createInterface({input: source, crlfDelay: Infinity})) {
       lineNumber++;
       try {
-        chunk += convertRecord(record);
+        chunk += convertLine(line);
       } catch (cause) {
         throw new Error(`Line ${lineNumber}: ${(cause as Error).message}`, {cause});
       }
@@ -66,16 +66,7 @@ export async function stageAddresses(
       street text collate "C", label text collate "C", lat float, lng float
     ) on commit drop`);
   await pipeline(
-    source,
-    // G-NAF does not escape the quotation marks in property names, so each line is one record.
-    parse({
-      delimiter: '|',
-      quote: false,
-      bom: true,
-      relax_column_count: true,
-      max_record_size: MAX_LINE_BYTES,
-    }),
-    convertRecords,
+    convertLines,
     client.query(copyFrom('copy staged_addresses from stdin (format csv)')),
   );
   return rowCount;
