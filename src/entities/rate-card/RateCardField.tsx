@@ -1,4 +1,4 @@
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Receipt from 'lucide-react-native/icons/receipt';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
@@ -22,7 +22,7 @@ export function RateCardField({rateCardId, error, onChange}: RateCardFieldProps)
       <SelectField
         label={t('picker.label')}
         placeholder={t('picker.title')}
-        icon={ReceiptText}
+        icon={Receipt}
         value={rateCard?.name}
         hint={rateCard && formatRateTerms(rateCard)}
         error={error}

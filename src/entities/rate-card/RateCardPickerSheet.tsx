@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Receipt from 'lucide-react-native/icons/receipt';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '@/shared/navigation/paramLists';
@@ -46,7 +46,7 @@ export function RateCardPickerSheet({
     <Sheet
       isVisible={isVisible}
       onClose={onClose}
-      icon={ReceiptText}
+      icon={Receipt}
       title={t('picker.title')}
       subtitle={t('picker.subtitle')}
       footer={

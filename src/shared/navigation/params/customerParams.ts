@@ -1,7 +1,10 @@
+import type {RateCard} from '@/shared/api/generated/api.schemas';
+
 export type CustomerParams = {
   Customers: {rateCardId: string; rateCardName: string} | undefined;
   CustomerProfile: {customerId: string};
   CustomerForm: {customerId?: string} | undefined;
   RateCards: undefined;
-  RateCardForm: {rateCardId?: string} | undefined;
+  /** `rateCard` is the version that the form edits. */
+  RateCardForm: {rateCard: RateCard} | undefined;
 };

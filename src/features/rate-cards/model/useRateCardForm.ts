@@ -1,0 +1,43 @@
+import {yupResolver} from '@hookform/resolvers/yup';
+import {useQueryClient} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
+import type {RateCard} from '@/shared/api/generated/api.schemas';
+import {createRateCard, getRateCard, updateRateCard} from '@/shared/api/generated/rate-cards';
+import {invalidateResources} from '@/shared/api/queryClient';
+import {useRecordForm, type RecordForm} from '@/shared/forms/useRecordForm';
+import {useAppNavigation} from '@/shared/navigation/paramLists';
+import {showToast} from '@/shared/ui/feedback/toastStore';
+import {
+  rateCardFormSchema,
+  toRateCardFormValues,
+  toRateTerms,
+  type RateCardFormValues,
+} from './rateCardFormValues';
+
+function saveRateCard(
+  values: RateCardFormValues,
+  id: string,
+  updatedAt: string | undefined,
+): Promise<RateCard> {
+  const fields = {name: values.name, ...toRateTerms(values)};
+  return updatedAt ? updateRateCard(id, {...fields, updatedAt}) : createRateCard({...fields, id});
+}
+
+export function useRateCardForm(rateCard: RateCard | undefined): RecordForm<RateCardFormValues> {
+  const {t} = useTranslation('rateCards');
+  const navigation = useAppNavigation();
+  const queryClient = useQueryClient();
+
+  return useRecordForm({
+    initialRecord: rateCard,
+    resolver: yupResolver(rateCardFormSchema),
+    toFormValues: toRateCardFormValues,
+    loadRecord: getRateCard,
+    saveRecord: saveRateCard,
+    onSaved() {
+      invalidateResources(queryClient, ['rateCards']);
+      showToast(t('form.saved'));
+      navigation.goBack();
+    },
+  });
+}
