@@ -1,0 +1,89 @@
+import {expect, it} from 'vitest';
+import {createDriverChat, openConversationAsAdmin, sendAsAdmin} from '../../../test/chatFactories.ts';
+import {insertCustomer, insertDriver, insertStaffUser, insertVehicle} from '../../../test/factories.ts';
+import {server, setUpTestServer} from '../../../test/testServer.ts';
+
+setUpTestServer();
+
+it('lists a conversation with its participant, last message and unread count', async () => {
+  const {api, driver, sendText} = await createDriverChat();
+  await insertVehicle({rego: 'CX81LM', driverId: driver.id});
+  await api.post('/driver-api/heartbeat');
+  await sendText('First');
+  await sendText('Second');
+
+  const response = await server.adminApi.get('/conversations');
+
+  expect(response.body.items).toMatchObject([{name: "Jack O'Brien", rego: 'CX81LM', online: true, unread: 2, lastMessage: {text: 'Second'}}]);
+});
+
+it('omits a conversation without messages', async () => {
+  await createDriverChat();
+
+  expect((await server.adminApi.get('/conversations')).body.items).toEqual([]);
+});
+
+it('pages conversations, most recent first', async () => {
+  await (await createDriverChat({name: 'Earlier'})).sendText('Hello');
+  server.clock.advanceMinutes(1);
+  await (await createDriverChat({name: 'Later'})).sendText('Hello');
+
+  const first = await server.adminApi.get('/conversations').query({limit: 1});
+  const second = await server.adminApi.get('/conversations').query({cursor: first.body.nextCursor});
+
+  expect([...first.body.items, ...second.body.items]).toMatchObject([{name: 'Later'}, {name: 'Earlier'}]);
+});
+
+it('searches names without accents', async () => {
+  await (await createDriverChat({name: 'Linh Nguyễn'})).sendText('Hello');
+  await (await createDriverChat()).sendText('Hello');
+
+  const response = await server.adminApi.get('/conversations').query({q: 'nguyen'});
+
+  expect(response.body.items).toMatchObject([{name: 'Linh Nguyễn'}]);
+});
+
+it('gives two staff members one conversation, named after the other', async () => {
+  const id = await openConversationAsAdmin('staff', server.dispatcher.id);
+
+  const response = await server.dispatcherApi.post('/conversations').send({participantType: 'staff', participantId: server.admin.id});
+
+  expect(response.body).toMatchObject({id, name: 'Priya Nair'});
+  expect((await server.adminApi.get(`/conversations/${id}`)).body.name).toBe('Sam Reid');
+});
+
+it('hides a staff conversation from other staff', async () => {
+  const id = await openConversationAsAdmin('staff', (await insertStaffUser()).id);
+  await sendAsAdmin(id);
+
+  expect((await server.dispatcherApi.get('/conversations')).body.items).toEqual([]);
+  expect((await server.dispatcherApi.get(`/conversations/${id}/messages`)).status).toBe(404);
+});
+
+it('refuses a participantId of another type', async () => {
+  const response = await server.adminApi.post('/conversations').send({participantType: 'driver', participantId: (await insertCustomer()).id});
+
+  expect(response.status).toBe(404);
+});
+
+it('pages messages, newest first', async () => {
+  const {conversationId, sendText} = await createDriverChat();
+  await sendText('First');
+  await sendText('Second');
+  const path = `/conversations/${conversationId}/messages`;
+
+  const first = await server.adminApi.get(path).query({limit: 1});
+  const second = await server.adminApi.get(path).query({cursor: first.body.nextCursor});
+
+  expect([...first.body.items, ...second.body.items]).toMatchObject([{text: 'Second'}, {text: 'First'}]);
+});
+
+it('pages contacts by name, without the caller or removed drivers', async () => {
+  await insertDriver({active: false});
+  await insertCustomer();
+
+  const first = await server.dispatcherApi.get('/conversations/contacts').query({limit: 1});
+  const second = await server.dispatcherApi.get('/conversations/contacts').query({cursor: first.body.nextCursor});
+
+  expect([...first.body.items, ...second.body.items]).toMatchObject([{name: 'Linh Nguyen'}, {name: 'Priya Nair'}]);
+});
