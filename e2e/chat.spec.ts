@@ -72,7 +72,7 @@ test('scroll back through a long thread, then reply', async ({api, app, page, se
   await expect(async () => {
     await page.mouse.wheel(0, -1500);
     await expect(getVisibleText(page, 'Stop 1 done')).toBeInViewport({timeout: 300});
-  }).toPass({intervals: [0]});
+  }).toPass({intervals: [0], timeout: 40_000});
   await sendText(page, 'Great work');
 
   await expect(page.getByLabel(/^Sent /)).toBeInViewport();

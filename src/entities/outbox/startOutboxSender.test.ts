@@ -1,5 +1,5 @@
 import {range} from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type {SendMessageEvent} from '@/shared/api/generated/api.schemas';
 import {dispatchServerEvent, useRealtimeStore} from '@/shared/realtime/realtimeClient';
 import {buildMessage} from '../../../dev/fake-api/responses/chat';

@@ -1,7 +1,6 @@
 import {and, desc, eq, isNotNull, sql, sum, type SQL} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Queryable} from '../../db/database.ts';
-import {containsText} from '../../db/textSearch.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {requireRecord} from '../../http/commonErrors.ts';
 import {decodeCursor, toPage, type Page} from '../../http/pagination.ts';
@@ -9,7 +8,7 @@ import {idSchema, instantInputSchema} from '../../http/schemas.ts';
 import {attachments} from '../attachments/tables.ts';
 import {vehicles} from '../vehicles/tables.ts';
 import {hasMember} from './membership.ts';
-import {contactColumns, isParticipantOnline} from './participants.ts';
+import {contactColumns, isParticipantOnline, matchesName} from './participants.ts';
 import type {Conversation, ParticipantQuery, UnreadTotals} from './schemas.ts';
 import {conversations, messages, participants, unreadCounts} from './tables.ts';
 
@@ -88,7 +87,7 @@ export async function listConversations(
   const condition = and(
     isNotNull(conversations.lastMessageAt),
     participantType && eq(conversations.participantType, participantType),
-    q ? containsText(participants.name, q) : undefined,
+    q ? matchesName(q) : undefined,
     cursor
       ? sql`(${conversations.lastMessageAt}, ${conversations.id}) < ${decodeCursor(cursor, sortKeySchema)}`
       : undefined,

@@ -1,4 +1,4 @@
-import {and, eq, ne, sql, type SQL} from 'drizzle-orm';
+import {and, eq, ne, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Queryable} from '../../db/database.ts';
 import {containsText} from '../../db/textSearch.ts';
@@ -13,6 +13,9 @@ import type {Member} from './membership.ts';
 import type {Contact, ParticipantQuery} from './schemas.ts';
 import {participants} from './tables.ts';
 
+const TRIGRAM_LENGTH = 3;
+
+const normalizedName = sql`normalize_search_text(${participants.name})`;
 const sortKeySchema = z.tuple([nameSchema, idSchema]);
 
 /** For a query of `participants` that joins `vehicles`. */
@@ -33,6 +36,25 @@ export function isParticipantOnline(now: Date): SQL<boolean | null> {
   ) end`;
 }
 
+/** Latin text shorter than a trigram matches only the start of a word, which the index can still find. */
+export function matchesName(text: string): SQL {
+  if (text.length >= TRIGRAM_LENGTH || !/^[a-z]+$/i.test(text)) {
+    return containsText(participants.name, text);
+  }
+  const prefix = text.toLowerCase();
+  return sql`(${normalizedName} like ${`${prefix}%`} or ${normalizedName} like ${`% ${prefix}%`})`;
+}
+
+/** A search sorts by an expression without an index. The planner would otherwise scan that index for matches. */
+function toSortName(name: SQLWrapper | string, isSearch: boolean): SQL {
+  return isSearch ? sql`lower(${name})` : sql`normalize_search_text(${name})`;
+}
+
+function isAfterCursor(cursor: string, isSearch: boolean): SQL {
+  const [name, id] = decodeCursor(cursor, sortKeySchema);
+  return sql`(${toSortName(participants.name, isSearch)}, ${participants.id}) > (${toSortName(name, isSearch)}, ${id})`;
+}
+
 export async function getParticipant(
   database: Queryable,
   {type, id}: Member,
@@ -50,6 +72,7 @@ export async function listContacts(
   staffId: string,
   {participantType, q, cursor, limit}: ParticipantQuery,
 ): Promise<Page<Contact>> {
+  const isSearch = Boolean(q);
   const rows = await database
     .select({...contactColumns, online: isParticipantOnline(clock.now())})
     .from(participants)
@@ -59,13 +82,13 @@ export async function listContacts(
         eq(participants.active, true),
         ne(participants.id, staffId),
         participantType && eq(participants.type, participantType),
-        q ? containsText(participants.name, q) : undefined,
+        q ? matchesName(q) : undefined,
         cursor
-          ? sql`(${participants.name}, ${participants.id}) > ${decodeCursor(cursor, sortKeySchema)}`
+          ? isAfterCursor(cursor, isSearch)
           : undefined,
       ),
     )
-    .orderBy(participants.name, participants.id)
+    .orderBy(toSortName(participants.name, isSearch), participants.id)
     .limit(limit + 1);
   return toPage(rows, limit, contact => [contact.name, contact.participantId]);
 }

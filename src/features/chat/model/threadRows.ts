@@ -13,9 +13,13 @@ export interface RowAttachment {
 }
 
 export interface MessageRow {
-  type: 'message';
   /** The same before and after the server stores the message. */
   key: string;
+  /**
+   * Set on the first message of a Sydney date. A separator is not a row of its own, because the list
+   * keeps its scroll position by the key of its first visible row, which must survive a new page.
+   */
+  separatorDate: string | null;
   status: 'incoming' | 'pending' | 'rejected' | 'sent' | 'read';
   /** Null for the user's own message. */
   senderName: string | null;
@@ -26,8 +30,6 @@ export interface MessageRow {
   sentAt: string | null;
   outboxEntry: OutboxEntry | null;
 }
-
-export type ThreadRow = MessageRow | {type: 'date'; key: string; date: string};
 
 interface Viewer {
   staffId: string;
@@ -54,15 +56,18 @@ function toRowAttachment({
 
 function toStoredRow(
   message: Message,
-  isContinuation: boolean,
+  previous: Message | undefined,
   {staffId, participantType}: Viewer,
 ): MessageRow {
   const isOwn = message.senderId === staffId;
   const isIncoming = isIncomingMessage(message, participantType, {type: 'staff', id: staffId});
+  const date = toBusinessDate(message.sentAt);
+  const isNewDate = previous ? date > toBusinessDate(previous.sentAt) : message.sequence === 1;
+  const isContinuation = !isNewDate && message.senderId === previous?.senderId;
   const deliveryStatus = message.readAt ? 'read' : 'sent';
   return {
-    type: 'message',
     key: isOwn ? message.clientId : message.id,
+    separatorDate: isNewDate ? date : null,
     status: isIncoming ? 'incoming' : deliveryStatus,
     senderName: isOwn ? null : message.senderName,
     isSenderNameShown: !isOwn && !isIncoming && !isContinuation,
@@ -75,8 +80,8 @@ function toStoredRow(
 
 function toOutboxRow(entry: OutboxEntry): MessageRow {
   return {
-    type: 'message',
     key: entry.clientId,
+    separatorDate: null,
     status: entry.rejectionCode ? 'rejected' : 'pending',
     senderName: null,
     isSenderNameShown: false,
@@ -87,24 +92,13 @@ function toOutboxRow(entry: OutboxEntry): MessageRow {
   };
 }
 
-/** Returns a row for each of `messages`, which are oldest first, and one before each Sydney date. */
-export function buildHistoryRows(messages: Message[], viewer: Viewer): ThreadRow[] {
-  const rows: ThreadRow[] = [];
-  let previous = {date: '', senderId: ''};
-  for (const message of messages) {
-    const date = toBusinessDate(message.sentAt);
-    const isNewDate = date > previous.date;
-    if (isNewDate) {
-      rows.push({type: 'date', key: `date-${message.id}`, date});
-    }
-    rows.push(toStoredRow(message, !isNewDate && message.senderId === previous.senderId, viewer));
-    previous = {date, senderId: message.senderId};
-  }
-  return rows;
+/** `messages` are oldest first. */
+export function buildHistoryRows(messages: Message[], viewer: Viewer): MessageRow[] {
+  return messages.map((message, index) => toStoredRow(message, messages[index - 1], viewer));
 }
 
 /** Leaves out an entry that the history already holds, which happens when its acknowledgement is lost. */
-export function appendOutboxRows(historyRows: ThreadRow[], entries: OutboxEntry[]): ThreadRow[] {
+export function appendOutboxRows(historyRows: MessageRow[], entries: OutboxEntry[]): MessageRow[] {
   const historyKeys = new Set(historyRows.map(row => row.key));
   return [...historyRows, ...entries.map(toOutboxRow).filter(row => !historyKeys.has(row.key))];
 }

@@ -2,13 +2,13 @@ import {useMemo} from 'react';
 import {useConversationOutbox} from '@/entities/outbox/outboxStore';
 import type {Conversation} from '@/shared/api/generated/api.schemas';
 import {useCurrentUser} from '@/shared/session/useCurrentUser';
-import {appendOutboxRows, buildHistoryRows, type ThreadRow} from './threadRows';
+import {appendOutboxRows, buildHistoryRows, type MessageRow} from './threadRows';
 import {useMessages, type MessagesQuery} from './useMessages';
 import {useReadReceipts} from './useReadReceipts';
 
 export function useThread({id, participantType}: Conversation): {
   query: MessagesQuery;
-  rows: ThreadRow[];
+  rows: MessageRow[];
 } {
   const staffId = useCurrentUser().id;
   const query = useMessages(id);

@@ -83,7 +83,7 @@ export function ConversationRow({conversation, today}: ConversationRowProps): Re
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 11},
   lines: {flex: 1, gap: 2},
-  titleLine: {flexDirection: 'row', alignItems: 'baseline', gap: 6},
+  titleLine: {flexDirection: 'row', alignItems: 'center', gap: 6},
   name: {flexShrink: 1},
   type: {flexGrow: 1, flexShrink: 0},
   previewLine: {minHeight: 20, flexDirection: 'row', alignItems: 'center', gap: 6},

@@ -24,5 +24,5 @@ export function HistoryStatus({query}: {query: MessagesQuery}): ReactElement | n
 }
 
 const styles = StyleSheet.create({
-  container: {alignItems: 'center', paddingTop: 16},
+  container: {alignItems: 'center', paddingVertical: 16},
 });

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View, type NativeScrollEvent} from 'react-native';
 import {createThemedStyles} from '@/shared/theme/useTheme';
 import {IconButton} from '@/shared/ui/buttons/IconButton';
-import type {ThreadRow} from '../model/threadRows';
+import type {MessageRow} from '../model/threadRows';
 import type {MessagesQuery} from '../model/useMessages';
 import {DateSeparator} from './DateSeparator';
 import {HistoryStatus} from './HistoryStatus';
@@ -17,8 +17,8 @@ const POSITION_OPTIONS = {
   animateAutoScrollToBottom: false,
 };
 
-function renderRow({item}: {item: ThreadRow}): ReactElement {
-  return item.type === 'date' ? <DateSeparator date={item.date} /> : <MessageBubble row={item} />;
+function renderRow({item}: {item: MessageRow}): ReactElement {
+  return (<>{item.separatorDate ? <DateSeparator date={item.separatorDate} /> : null}<MessageBubble row={item} /></>);
 }
 
 function isFarFromEnd({contentSize, contentOffset, layoutMeasurement}: NativeScrollEvent): boolean {
@@ -30,16 +30,16 @@ export function MessageList({
   rows,
   query,
 }: {
-  rows: ThreadRow[];
+  rows: MessageRow[];
   query: MessagesQuery;
 }): ReactElement {
   const {t} = useTranslation('chat');
   const styles = useStyles();
-  const list = useRef<FlashListRef<ThreadRow>>(null);
+  const list = useRef<FlashListRef<MessageRow>>(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   const lastRow = rows.at(-1);
   const lastQueuedKey =
-    lastRow?.type === 'message' && lastRow.status === 'pending' ? lastRow.key : null;
+    lastRow?.status === 'pending' ? lastRow.key : null;
 
   // Sending returns to the end from any position. An incoming message does so only from near the end.
   useEffect(() => {
@@ -55,7 +55,6 @@ export function MessageList({
         data={rows}
         renderItem={renderRow}
         keyExtractor={row => row.key}
-        getItemType={row => row.type}
         ListHeaderComponent={<HistoryStatus query={query} />}
         maintainVisibleContentPosition={POSITION_OPTIONS}
         onStartReached={() => query.hasNextPage && void query.fetchNextPage({cancelRefetch: false})}

@@ -1,34 +1,24 @@
-import Phone from 'lucide-react-native/icons/phone';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Conversation} from '@/shared/api/generated/api.schemas';
-import {openDialer} from '@/shared/lib/openDialer';
-import {IconButton} from '@/shared/ui/buttons/IconButton';
 import {Notice} from '@/shared/ui/feedback/Notice';
 import {Screen} from '@/shared/ui/layout/Screen';
 import {describeContact} from '../model/chatFormat';
 import {useThread} from '../model/useThread';
 import {Composer} from './Composer';
 import {MessageList} from './MessageList';
+import {ThreadActions} from './ThreadActions';
 import {ThreadPlaceholder} from './ThreadPlaceholder';
 
 export function Thread({conversation}: {conversation: Conversation}): ReactElement {
   const {t} = useTranslation('chat');
   const {query, rows} = useThread(conversation);
-  const {id, name, phone, active} = conversation;
+  const {id, name, active} = conversation;
   return (
     <Screen
       title={name}
       subtitle={describeContact(conversation)}
-      actions={
-        phone ? (
-          <IconButton
-            icon={Phone}
-            label={t('thread.call', {name})}
-            onPress={() => openDialer(phone)}
-          />
-        ) : null
-      }
+      actions={<ThreadActions conversation={conversation} />}
       dataUpdatedAt={query.dataUpdatedAt}
       footer={
         active ? (

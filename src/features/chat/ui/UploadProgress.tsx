@@ -18,18 +18,11 @@ export function UploadProgress({entry}: {entry: OutboxEntry}): ReactElement | nu
   return (
     <View style={styles.row}>
       <View style={styles.progress}>
-        {progress === undefined ? (
-          <AppText variant="caption" color="textSecondary">
-            {t('outbox.waitingToUpload')}
-          </AppText>
-        ) : (
-          <ProgressBar
-            value={progress}
-            max={1}
-            label={t('outbox.uploading', {name: entry.attachment.name})}
-          />
-        )}
-      </View>
+        <AppText variant="caption" color="textSecondary">
+{progress === undefined ? t('outbox.waitingToUpload') : t('outbox.uploadedPercentage', {percentage: Math.round(progress * 100)})}
+</AppText>
+<ProgressBar value={progress ?? 0} max={1} label={t('outbox.uploading', {name: entry.attachment.name})} />
+</View>
       <TextButton
         label={t('common:actions.cancel')}
         accessibilityLabel={t('outbox.cancelUpload')}
@@ -41,5 +34,5 @@ export function UploadProgress({entry}: {entry: OutboxEntry}): ReactElement | nu
 
 const styles = StyleSheet.create({
   row: {minWidth: 190, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 6},
-  progress: {flex: 1},
+  progress: {flex: 1, gap: 2},
 });

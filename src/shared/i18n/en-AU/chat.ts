@@ -24,6 +24,7 @@ export const chat = {
   thread: {
     title: 'Conversation',
     call: 'Call {{name}}',
+    viewProfile: 'View profile',
     yesterday: 'Yesterday',
     emptyTitle: 'No messages yet',
     emptyMessage: {
@@ -46,6 +47,7 @@ export const chat = {
     delete: 'Delete',
     cancelUpload: 'Cancel upload',
     waitingToUpload: 'Waiting to upload',
+    uploadedPercentage: '{{percentage}}% uploaded',
     uploading: 'Uploading {{name}}',
     fileMissing: 'This file is no longer on your phone. Attach it again.',
     storageFailed:
