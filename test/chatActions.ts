@@ -30,7 +30,11 @@ export async function waitForSentMessage(index = 0) {
 }
 
 export function receiveMessage(overrides: Partial<Message> = {}) {
-  return socketServer.sendEvent({type: 'message.new', participantType: 'driver', message: buildMessage({sequence: 2, ...overrides})});
+  return socketServer.sendEvent({
+    type: 'message.new',
+    participantType: 'driver',
+    message: buildMessage({sequence: 2, ...overrides}),
+  });
 }
 
 export function acknowledgeMessage({clientId, text}: SendMessageEvent) {

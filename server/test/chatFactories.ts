@@ -4,7 +4,9 @@ import {server} from './testServer.ts';
 import {openSocket} from './testSocket.ts';
 
 export async function openConversationAsAdmin(participantType: string, participantId: string) {
-  const response = await server.adminApi.post('/conversations').send({participantType, participantId});
+  const response = await server.adminApi
+    .post('/conversations')
+    .send({participantType, participantId});
   return response.body.id as string;
 }
 
@@ -18,7 +20,8 @@ export async function createDriverChat(overrides: Parameters<typeof insertDriver
     token,
     api,
     conversationId: await openConversationAsAdmin('driver', driver.id),
-    sendText: async (text: string) => await api.post('/driver-api/messages').send({clientId: randomUUID(), text}),
+    sendText: async (text: string) =>
+      await api.post('/driver-api/messages').send({clientId: randomUUID(), text}),
   };
 }
 

@@ -10,14 +10,19 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   moveFile: jest.fn(),
   unlink: jest.fn(),
 }));
-jest.mock('./fileSharing', () => ({fileSharing: {saveFile: (name: string) => Promise.resolve({uri: `file:///saved/${name}`})}}));
+jest.mock('./fileSharing', () => ({
+  fileSharing: {saveFile: (name: string) => Promise.resolve({uri: `file:///saved/${name}`})},
+}));
 
 afterEach(() => jest.clearAllMocks());
 
 it('copies a percent-encoded source into the documents directory', async () => {
   await attachmentFiles.storeFile('file:///caches/Run%20sheet%20%232.pdf', 'a.bin');
 
-  expect(copyFile).toHaveBeenCalledWith('file:///caches/Run sheet #2.pdf', '/documents/outbox/a.bin');
+  expect(copyFile).toHaveBeenCalledWith(
+    'file:///caches/Run sheet #2.pdf',
+    '/documents/outbox/a.bin',
+  );
 });
 
 it('reports a failed copy', async () => {

@@ -39,7 +39,8 @@ async function uploadFile(
       {
         signal,
         timeout: UPLOAD_TIMEOUT_MS,
-        onUploadProgress: ({progress = 0}) => useUploadProgressStore.setState({[clientId]: progress}),
+        onUploadProgress: ({progress = 0}) =>
+          useUploadProgressStore.setState({[clientId]: progress}),
       },
     );
     updateOutboxEntry(clientId, {attachment: {...attachment, isUploaded: true}});

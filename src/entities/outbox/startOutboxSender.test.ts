@@ -36,7 +36,13 @@ function getSentTexts() {
 }
 
 function failFirstFrame(status: number) {
-  dispatchServerEvent({type: 'error', status, code: 'any', detail: '', clientId: frames[0]!.clientId});
+  dispatchServerEvent({
+    type: 'error',
+    status,
+    code: 'any',
+    detail: '',
+    clientId: frames[0]!.clientId,
+  });
 }
 
 it('doubles the delay between unacknowledged attempts', async () => {
@@ -100,7 +106,10 @@ it('rejects a message whose upload is refused', async () => {
 });
 
 it.each([1, 2, 3])('delivers 200 messages in order through random faults (seed %i)', async seed => {
-  const faults = fc.sample(fc.constantFrom('none', 'lostFrame', 'lostAcknowledgement', 'disconnect'), {seed, numRuns: 2000});
+  const faults = await fc.sample(
+    fc.constantFrom('none', 'lostFrame', 'lostAcknowledgement', 'disconnect'),
+    {seed, numRuns: 2000},
+  );
   const expectedTexts = range(200).map(index => `Message ${index}`);
   const storedTextByClientId = new Map();
   for (const text of expectedTexts) {
@@ -113,7 +122,11 @@ it.each([1, 2, 3])('delivers 200 messages in order through random faults (seed %
         storedTextByClientId.set(clientId, text);
       }
       if (fault === 'none') {
-        dispatchServerEvent({type: 'message.new', participantType: 'driver', message: buildMessage({clientId, senderId: 'staff-1'})});
+        dispatchServerEvent({
+          type: 'message.new',
+          participantType: 'driver',
+          message: buildMessage({clientId, senderId: 'staff-1'}),
+        });
       }
     }
     if (fault === 'disconnect') {

@@ -2,7 +2,6 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IssuedTokenSheet} from '@/entities/access-token/IssuedTokenSheet';
-import {getErrorMessage} from '@/shared/api/getErrorMessage';
 import {toBusinessDate} from '@/shared/lib/businessTime';
 import {formatDate} from '@/shared/lib/formatDate';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
@@ -12,7 +11,7 @@ import {Button} from '@/shared/ui/buttons/Button';
 import {Card} from '@/shared/ui/display/Card';
 import {CardHeader} from '@/shared/ui/display/CardHeader';
 import {Pill} from '@/shared/ui/display/Pill';
-import {Notice} from '@/shared/ui/feedback/Notice';
+import {RetryNotice} from '@/shared/ui/feedback/RetryNotice';
 import {Skeleton} from '@/shared/ui/feedback/Skeleton';
 import {SkeletonBlock} from '@/shared/ui/feedback/SkeletonBlock';
 import {Columns} from '@/shared/ui/layout/Columns';
@@ -45,13 +44,7 @@ export function WebsiteKeyCard(): ReactElement {
           <SkeletonBlock height={44} radius={12} />
         </Skeleton>
       )}
-      {query.isLoadingError && (
-        <Notice
-          tone="warning"
-          message={getErrorMessage(query.error)}
-          action={{label: t('common:actions.retry'), onPress: () => void query.refetch()}}
-        />
-      )}
+      {query.isLoadingError && <RetryNotice query={query} />}
       {issuedAt === null && (
         <Button
           isCompact

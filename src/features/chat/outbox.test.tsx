@@ -1,7 +1,14 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {getOutboxKey} from '@/entities/outbox/outboxPersistence';
 import {buildStaffUser} from '../../../dev/fake-api/responses/company';
-import {acknowledgeMessage, getSentMessages, openThread, sendText, setOnline, waitForSentMessage} from '../../../test/chatActions';
+import {
+  acknowledgeMessage,
+  getSentMessages,
+  openThread,
+  sendText,
+  setOnline,
+  waitForSentMessage,
+} from '../../../test/chatActions';
 import {fillField, openDrawerEntry, pressButton, renderApp} from '../../../test/renderApp';
 import {api, services, socketServer} from '../../../test/testEnvironment';
 
@@ -14,11 +21,22 @@ async function queueMessage() {
 
 async function rejectMessage() {
   const {clientId} = await queueMessage();
-  await socketServer.sendEvent({type: 'error', status: 422, code: 'recipient_inactive', detail: '', clientId});
+  await socketServer.sendEvent({
+    type: 'error',
+    status: 422,
+    code: 'recipient_inactive',
+    detail: '',
+    clientId,
+  });
 }
 
 async function sendFile() {
-  services.mediaPicker.setResult({uri: 'file:///cache/a.pdf', name: 'Run sheet.pdf', mimeType: 'application/pdf', byteCount: 86_000});
+  services.mediaPicker.setResult({
+    uri: 'file:///cache/a.pdf',
+    name: 'Run sheet.pdf',
+    mimeType: 'application/pdf',
+    byteCount: 86_000,
+  });
   await pressButton('Attach');
   await pressButton('Choose a file');
   await screen.findByRole('button', {name: 'Remove attachment'});
@@ -121,5 +139,7 @@ it('deletes the outbox when sign-out is confirmed', async () => {
   await pressButton('Delete and sign out');
   await screen.findByRole('button', {name: 'Sign in'});
 
-  await waitFor(async () => expect(await services.keyValueStorage.getItem(getOutboxKey('staff-1'))).toBeNull());
+  await waitFor(async () =>
+    expect(await services.keyValueStorage.getItem(getOutboxKey('staff-1'))).toBeNull(),
+  );
 });

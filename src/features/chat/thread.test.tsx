@@ -2,7 +2,14 @@ import {screen, waitFor} from '@testing-library/react-native';
 import type {Message} from '@/shared/api/generated/api.schemas';
 import {MediaPickerError} from '@/shared/services/MediaPicker';
 import {buildConversation, buildMessage} from '../../../dev/fake-api/responses/chat';
-import {acknowledgeMessage, openThread, receiveMessage, sendText, setOnline, waitForSentMessage} from '../../../test/chatActions';
+import {
+  acknowledgeMessage,
+  openThread,
+  receiveMessage,
+  sendText,
+  setOnline,
+  waitForSentMessage,
+} from '../../../test/chatActions';
 import {fillField, pressButton, renderApp} from '../../../test/renderApp';
 import {api, services, socketServer} from '../../../test/testEnvironment';
 
@@ -30,7 +37,11 @@ it('marks a message as read when it arrives in the open thread', async () => {
   await receiveMessage({text: 'Lift is out'});
   await screen.findByText('Lift is out');
 
-  expect(socketServer.receivedEvents).toContainEqual({type: 'message.read', conversationId: 'conversation-1', sequence: 2});
+  expect(socketServer.receivedEvents).toContainEqual({
+    type: 'message.read',
+    conversationId: 'conversation-1',
+    sequence: 2,
+  });
 });
 
 it('shows the read tick after a read receipt', async () => {
@@ -107,7 +118,9 @@ it('refuses text over 4,000 characters without truncating it', async () => {
 
   await fillField('Message', 'a'.repeat(4001));
 
-  expect(screen.getByText('A message can have 4,000 characters. This one has 4,001.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('A message can have 4,000 characters. This one has 4,001.'),
+  ).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
 });
 
@@ -126,10 +139,14 @@ it.each([
 
 it('opens a file other than a PDF in the share sheet', async () => {
   setHistory(buildMessage({attachmentId: 'file-1', attachmentName: 'stops.csv', mime: 'text/csv'}));
-  api.setResponse('GET /attachments/file-1', new Blob(['1'], {type: 'text/csv'}));
+  api.setResponse('GET /attachments/file-1', new Blob(['1'], {type: 'text/csv', lastModified: 0}));
   await renderThread();
 
   await pressButton('Open stops.csv');
 
-  await waitFor(() => expect(services.fileSharing.shareFile).toHaveBeenCalledWith(expect.objectContaining({name: 'stops.csv'})));
+  await waitFor(() =>
+    expect(services.fileSharing.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({name: 'stops.csv'}),
+    ),
+  );
 });

@@ -3,7 +3,13 @@ import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {buildMessage} from '../../../dev/fake-api/responses/chat';
 import {buildStaffUser} from '../../../dev/fake-api/responses/company';
 import {openThread, receiveMessage} from '../../../test/chatActions';
-import {fillField, openDrawerEntry, pressButton, renderApp, renderSignedOutApp} from '../../../test/renderApp';
+import {
+  fillField,
+  openDrawerEntry,
+  pressButton,
+  renderApp,
+  renderSignedOutApp,
+} from '../../../test/renderApp';
 import {api, services, socketServer} from '../../../test/testEnvironment';
 
 const CONVERSATION_TARGET = {type: 'conversation', id: 'conversation-1'} as const;
@@ -25,7 +31,9 @@ async function pressSwitch() {
 it('registers the installation id with the server', async () => {
   await renderRegisteredApp();
 
-  expect(api.getRequests('POST /device-tokens')).toMatchObject([{body: {token: services.pushGateway.registeredToken, platform: 'ios'}}]);
+  expect(api.getRequests('POST /device-tokens')).toMatchObject([
+    {body: {token: services.pushGateway.registeredToken, platform: 'ios'}},
+  ]);
 });
 
 it('notifies an incoming message', async () => {
@@ -33,7 +41,9 @@ it('notifies an incoming message', async () => {
 
   await receiveMessage({text: 'Lift is out'});
 
-  expect(services.pushGateway.notifications).toEqual([{title: "Jack O'Brien", body: 'Lift is out', target: CONVERSATION_TARGET}]);
+  expect(services.pushGateway.notifications).toEqual([
+    {title: "Jack O'Brien", body: 'Lift is out', target: CONVERSATION_TARGET},
+  ]);
 });
 
 it("does not notify a colleague's reply to a driver", async () => {
@@ -61,13 +71,22 @@ it('asks for the messages after the last notified one on reconnect', async () =>
 
   await socketServer.closeConnection();
 
-  await waitFor(() => expect(socketServer.receivedEvents).toContainEqual({type: 'message.sync', since: '2027-01-12T00:00:00.000Z'}));
+  await waitFor(() =>
+    expect(socketServer.receivedEvents).toContainEqual({
+      type: 'message.sync',
+      since: '2027-01-12T00:00:00.000Z',
+    }),
+  );
 });
 
 it('notifies a message that was missed while disconnected', async () => {
   await renderRegisteredApp();
 
-  await socketServer.sendEvent({type: 'message.missed', messages: [buildMessage({text: null, mime: 'image/jpeg'})], syncedAt: '2027-01-12T00:00:00.000Z'});
+  await socketServer.sendEvent({
+    type: 'message.missed',
+    messages: [buildMessage({text: null, mime: 'image/jpeg'})],
+    syncedAt: '2027-01-12T00:00:00.000Z',
+  });
 
   expect(services.pushGateway.notifications).toMatchObject([{body: 'Photo'}]);
 });
@@ -78,15 +97,28 @@ it('notifies a booking that someone else failed', async () => {
   await socketServer.sendEvent({...FAILURE_EVENT, actorId: 'staff-1'});
   await socketServer.sendEvent({...FAILURE_EVENT, actorId: 'driver-1'});
 
-  expect(services.pushGateway.notifications).toEqual([{title: 'RB-10482 failed', body: 'Linh Nguyen · No access', target: {type: 'booking', id: 'booking-1'}}]);
+  expect(services.pushGateway.notifications).toEqual([
+    {
+      title: 'RB-10482 failed',
+      body: 'Linh Nguyen · No access',
+      target: {type: 'booking', id: 'booking-1'},
+    },
+  ]);
 });
 
 it('notifies a late arrival in Sydney time', async () => {
   await renderRegisteredApp();
 
-  await socketServer.sendEvent({type: 'booking.late', ...BOOKING, eta: '2027-01-12T01:20:00.000Z', windowEnd: '12:00'});
+  await socketServer.sendEvent({
+    type: 'booking.late',
+    ...BOOKING,
+    eta: '2027-01-12T01:20:00.000Z',
+    windowEnd: '12:00',
+  });
 
-  expect(services.pushGateway.notifications).toMatchObject([{body: 'Linh Nguyen · Arriving 12:20, due by 12:00'}]);
+  expect(services.pushGateway.notifications).toMatchObject([
+    {body: 'Linh Nguyen · Arriving 12:20, due by 12:00'},
+  ]);
 });
 
 it('notifies a session that expires in the background', async () => {

@@ -1,4 +1,9 @@
-import notifee, {AndroidForegroundServiceType, AuthorizationStatus, EventType, type NotificationSettings} from '@notifee/react-native';
+import notifee, {
+  AndroidForegroundServiceType,
+  AuthorizationStatus,
+  EventType,
+  type NotificationSettings,
+} from '@notifee/react-native';
 import {Platform} from 'react-native';
 import {createPushGateway} from './createPushGateway';
 
@@ -23,7 +28,9 @@ function getDisplayedNotification() {
 afterEach(() => jest.clearAllMocks());
 
 it('reports a denied permission', async () => {
-  mockedNotifee.requestPermission.mockResolvedValueOnce({authorizationStatus: AuthorizationStatus.DENIED} as NotificationSettings);
+  mockedNotifee.requestPermission.mockResolvedValueOnce({
+    authorizationStatus: AuthorizationStatus.DENIED,
+  } as NotificationSettings);
 
   expect(await createGateway('ios').gateway.requestPermission()).toBe(false);
 });
@@ -48,7 +55,9 @@ it('stops the service only after a start in progress', async () => {
 
   await Promise.all([gateway.register('installation-1'), gateway.unregister()]);
 
-  expect(mockedNotifee.stopForegroundService.mock.invocationCallOrder[0]).toBeGreaterThan(mockedNotifee.displayNotification.mock.invocationCallOrder[0]!);
+  expect(mockedNotifee.stopForegroundService.mock.invocationCallOrder[0]).toBeGreaterThan(
+    mockedNotifee.displayNotification.mock.invocationCallOrder[0]!,
+  );
 });
 
 it('starts the service after an earlier start failed', async () => {
@@ -63,18 +72,25 @@ it.each([
   ['android', 'Fits &lt;2 m &amp; light'],
   ['ios', 'Fits <2 m & light'],
 ] as const)('keeps message text literal on %s', async (platform, expectedBody) => {
-  await createGateway(platform).gateway.showNotification({title: 'Jack', body: 'Fits <2 m & light', target: TARGET});
+  await createGateway(platform).gateway.showNotification({
+    title: 'Jack',
+    body: 'Fits <2 m & light',
+    target: TARGET,
+  });
 
   expect(getDisplayedNotification()).toMatchObject({body: expectedBody, data: TARGET});
 });
 
-it.each(['onForegroundEvent', 'onBackgroundEvent'] as const)('reports a press from %s', async method => {
-  const {tapListener} = createGateway('ios');
+it.each(['onForegroundEvent', 'onBackgroundEvent'] as const)(
+  'reports a press from %s',
+  async method => {
+    const {tapListener} = createGateway('ios');
 
-  await mockedNotifee[method].mock.lastCall![0](PRESS_EVENT);
+    await mockedNotifee[method].mock.lastCall![0](PRESS_EVENT);
 
-  expect(tapListener).toHaveBeenCalledWith('conversation-1');
-});
+    expect(tapListener).toHaveBeenCalledWith('conversation-1');
+  },
+);
 
 it('ignores a dismissal', () => {
   const {tapListener} = createGateway('ios');
@@ -85,7 +101,10 @@ it('ignores a dismissal', () => {
 });
 
 it('holds the press that started the app until a listener subscribes', async () => {
-  mockedNotifee.getInitialNotification.mockResolvedValueOnce({notification: {data: {type: 'booking', id: 'booking-1'}}, pressAction: {id: 'default'}});
+  mockedNotifee.getInitialNotification.mockResolvedValueOnce({
+    notification: {data: {type: 'booking', id: 'booking-1'}},
+    pressAction: {id: 'default'},
+  });
   const {gateway} = createGateway('android');
   await new Promise(resolve => setImmediate(resolve));
   const listener = jest.fn();

@@ -1,6 +1,10 @@
 import {readdir} from 'node:fs/promises';
 import {expect, it} from 'vitest';
-import {createDriverChat, openConversationAsAdmin, sendAsAdmin} from '../../../test/chatFactories.ts';
+import {
+  createDriverChat,
+  openConversationAsAdmin,
+  sendAsAdmin,
+} from '../../../test/chatFactories.ts';
 import {insertStaffUser} from '../../../test/factories.ts';
 import {server, setUpTestServer} from '../../../test/testServer.ts';
 import {deleteUnsentAttachments} from './deleteUnsentAttachments.ts';
@@ -52,7 +56,9 @@ it("refuses to send someone else's upload", async () => {
   const {api} = await createDriverChat();
   const attachmentId = (await uploadFile()).body.id;
 
-  const response = await api.post('/driver-api/messages').send({clientId: 'client-1', attachmentId});
+  const response = await api
+    .post('/driver-api/messages')
+    .send({clientId: 'client-1', attachmentId});
 
   expect(response.body.code).toBe('unknown_attachment');
 });
@@ -65,12 +71,15 @@ it('accepts a file of exactly 20 MB', async () => {
   expect((await uploadFile(Buffer.alloc(MAX_ATTACHMENT_BYTES))).status).toBe(201);
 });
 
-it.each([1, 1024 * 1024])('refuses a file %i bytes over 20 MB and keeps nothing', async excessByteCount => {
-  const response = await uploadFile(Buffer.alloc(MAX_ATTACHMENT_BYTES + excessByteCount));
+it.each([1, 1024 * 1024])(
+  'refuses a file %i bytes over 20 MB and keeps nothing',
+  async excessByteCount => {
+    const response = await uploadFile(Buffer.alloc(MAX_ATTACHMENT_BYTES + excessByteCount));
 
-  expect(response.body).toMatchObject({status: 413, code: 'attachment_too_large'});
-  expect(await listStoredFiles()).toEqual([]);
-});
+    expect(response.body).toMatchObject({status: 413, code: 'attachment_too_large'});
+    expect(await listStoredFiles()).toEqual([]);
+  },
+);
 
 it.each([
   ['page.html', '<!doctype html><p>Hello</p>'],

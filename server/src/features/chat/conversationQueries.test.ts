@@ -1,6 +1,15 @@
 import {expect, it} from 'vitest';
-import {createDriverChat, openConversationAsAdmin, sendAsAdmin} from '../../../test/chatFactories.ts';
-import {insertCustomer, insertDriver, insertStaffUser, insertVehicle} from '../../../test/factories.ts';
+import {
+  createDriverChat,
+  openConversationAsAdmin,
+  sendAsAdmin,
+} from '../../../test/chatFactories.ts';
+import {
+  insertCustomer,
+  insertDriver,
+  insertStaffUser,
+  insertVehicle,
+} from '../../../test/factories.ts';
 import {server, setUpTestServer} from '../../../test/testServer.ts';
 
 setUpTestServer();
@@ -14,7 +23,9 @@ it('lists a conversation with its participant, last message and unread count', a
 
   const response = await server.adminApi.get('/conversations');
 
-  expect(response.body.items).toMatchObject([{name: "Jack O'Brien", rego: 'CX81LM', online: true, unread: 2, lastMessage: {text: 'Second'}}]);
+  expect(response.body.items).toMatchObject([
+    {name: "Jack O'Brien", rego: 'CX81LM', online: true, unread: 2, lastMessage: {text: 'Second'}},
+  ]);
 });
 
 it('omits a conversation without messages', async () => {
@@ -31,7 +42,10 @@ it('pages conversations, most recent first', async () => {
   const first = await server.adminApi.get('/conversations').query({limit: 1});
   const second = await server.adminApi.get('/conversations').query({cursor: first.body.nextCursor});
 
-  expect([...first.body.items, ...second.body.items]).toMatchObject([{name: 'Later'}, {name: 'Earlier'}]);
+  expect([...first.body.items, ...second.body.items]).toMatchObject([
+    {name: 'Later'},
+    {name: 'Earlier'},
+  ]);
 });
 
 it.each(['nguyen', 'Ng', 'l'])('finds Linh Nguyễn by "%s"', async q => {
@@ -46,7 +60,9 @@ it.each(['nguyen', 'Ng', 'l'])('finds Linh Nguyễn by "%s"', async q => {
 it('gives two staff members one conversation, named after the other', async () => {
   const id = await openConversationAsAdmin('staff', server.dispatcher.id);
 
-  const response = await server.dispatcherApi.post('/conversations').send({participantType: 'staff', participantId: server.admin.id});
+  const response = await server.dispatcherApi
+    .post('/conversations')
+    .send({participantType: 'staff', participantId: server.admin.id});
 
   expect(response.body).toMatchObject({id, name: 'Priya Nair'});
   expect((await server.adminApi.get(`/conversations/${id}`)).body.name).toBe('Sam Reid');
@@ -61,7 +77,9 @@ it('hides a staff conversation from other staff', async () => {
 });
 
 it('refuses a participantId of another type', async () => {
-  const response = await server.adminApi.post('/conversations').send({participantType: 'driver', participantId: (await insertCustomer()).id});
+  const response = await server.adminApi
+    .post('/conversations')
+    .send({participantType: 'driver', participantId: (await insertCustomer()).id});
 
   expect(response.status).toBe(404);
 });
@@ -75,7 +93,10 @@ it('pages messages, newest first', async () => {
   const first = await server.adminApi.get(path).query({limit: 1});
   const second = await server.adminApi.get(path).query({cursor: first.body.nextCursor});
 
-  expect([...first.body.items, ...second.body.items]).toMatchObject([{text: 'Second'}, {text: 'First'}]);
+  expect([...first.body.items, ...second.body.items]).toMatchObject([
+    {text: 'Second'},
+    {text: 'First'},
+  ]);
 });
 
 it('pages contacts by name, without the caller or removed drivers', async () => {
@@ -83,7 +104,12 @@ it('pages contacts by name, without the caller or removed drivers', async () => 
   await insertCustomer();
 
   const first = await server.dispatcherApi.get('/conversations/contacts').query({limit: 1});
-  const second = await server.dispatcherApi.get('/conversations/contacts').query({cursor: first.body.nextCursor});
+  const second = await server.dispatcherApi
+    .get('/conversations/contacts')
+    .query({cursor: first.body.nextCursor});
 
-  expect([...first.body.items, ...second.body.items]).toMatchObject([{name: 'Linh Nguyen'}, {name: 'Priya Nair'}]);
+  expect([...first.body.items, ...second.body.items]).toMatchObject([
+    {name: 'Linh Nguyen'},
+    {name: 'Priya Nair'},
+  ]);
 });

@@ -1,5 +1,9 @@
 import {expect, it} from 'vitest';
-import {createDriverChat, openConversationAsAdmin, sendAsAdmin} from '../../../test/chatFactories.ts';
+import {
+  createDriverChat,
+  openConversationAsAdmin,
+  sendAsAdmin,
+} from '../../../test/chatFactories.ts';
 import {NOW} from '../../../test/fakeClock.ts';
 import {server, setUpTestServer} from '../../../test/testServer.ts';
 import {openSocket} from '../../../test/testSocket.ts';
@@ -80,5 +84,9 @@ it("sends the driver's read receipt to staff", async () => {
 
   await api.post('/driver-api/messages/read').send({});
 
-  expect(await client.waitForEvent('message.read')).toMatchObject({conversationId, readerType: 'driver', sequence: 1});
+  expect(await client.waitForEvent('message.read')).toMatchObject({
+    conversationId,
+    readerType: 'driver',
+    sequence: 1,
+  });
 });

@@ -83,9 +83,7 @@ export async function listContacts(
         ne(participants.id, staffId),
         participantType && eq(participants.type, participantType),
         q ? matchesName(q) : undefined,
-        cursor
-          ? isAfterCursor(cursor, isSearch)
-          : undefined,
+        cursor ? isAfterCursor(cursor, isSearch) : undefined,
       ),
     )
     .orderBy(toSortName(participants.name, isSearch), participants.id)

@@ -2,7 +2,11 @@ import {eq} from 'drizzle-orm';
 import {range} from 'es-toolkit';
 import {expect, it, onTestFinished, vi} from 'vitest';
 import {startLocalServer} from '../../../dev/startLocalServer.ts';
-import {createDriverChat, openConversationAsAdmin, sendAsAdmin} from '../../../test/chatFactories.ts';
+import {
+  createDriverChat,
+  openConversationAsAdmin,
+  sendAsAdmin,
+} from '../../../test/chatFactories.ts';
 import {insertStaffUser} from '../../../test/factories.ts';
 import {server, setUpTestServer} from '../../../test/testServer.ts';
 import {openSocket} from '../../../test/testSocket.ts';
@@ -21,7 +25,9 @@ it("delivers a staff message to the driver with its sender's name", async () => 
 
   await sendAsAdmin(conversationId, {text: ' Gate code is 4471. '});
 
-  expect(await driverClient.waitForEvent('message.new')).toMatchObject({message: {text: 'Gate code is 4471.', senderName: 'Priya Nair', sequence: 1}});
+  expect(await driverClient.waitForEvent('message.new')).toMatchObject({
+    message: {text: 'Gate code is 4471.', senderName: 'Priya Nair', sequence: 1},
+  });
 });
 
 it('acknowledges a repeated clientId without storing it again', async () => {

@@ -17,7 +17,9 @@ it('moves a device to the staff member who registered it last', async () => {
 
   await server.dispatcherApi.post('/device-tokens').send(DEVICE);
 
-  expect(await server.database.select().from(deviceTokens)).toMatchObject([{...DEVICE, staffId: server.dispatcher.id}]);
+  expect(await server.database.select().from(deviceTokens)).toMatchObject([
+    {...DEVICE, staffId: server.dispatcher.id},
+  ]);
 });
 
 it.each([
@@ -35,7 +37,10 @@ it('announces a booking that is failed directly in SQL', async () => {
   const booking = await insertBooking({status: 'in_transit'});
   const client = await openSocket(server.dispatcher.token);
 
-  await server.database.update(bookings).set({status: 'failed', failedReason: 'refused'}).where(eq(bookings.id, booking.id));
+  await server.database
+    .update(bookings)
+    .set({status: 'failed', failedReason: 'refused'})
+    .where(eq(bookings.id, booking.id));
 
   expect(await client.waitForEvent('booking.failed')).toEqual({
     type: 'booking.failed',
@@ -51,7 +56,9 @@ it('names the staff member who failed a booking', async () => {
   const booking = await insertBooking({status: 'in_transit'});
   const client = await openSocket(server.dispatcher.token);
 
-  await server.adminApi.post('/bookings/bulk/status').send({bookingIds: [booking.id], status: 'failed', failedReason: 'refused'});
+  await server.adminApi
+    .post('/bookings/bulk/status')
+    .send({bookingIds: [booking.id], status: 'failed', failedReason: 'refused'});
 
   expect(await client.waitForEvent('booking.failed')).toMatchObject({actorId: server.admin.id});
 });

@@ -18,7 +18,12 @@ const POSITION_OPTIONS = {
 };
 
 function renderRow({item}: {item: MessageRow}): ReactElement {
-  return (<>{item.separatorDate ? <DateSeparator date={item.separatorDate} /> : null}<MessageBubble row={item} /></>);
+  return (
+    <>
+      {item.separatorDate ? <DateSeparator date={item.separatorDate} /> : null}
+      <MessageBubble row={item} />
+    </>
+  );
 }
 
 function isFarFromEnd({contentSize, contentOffset, layoutMeasurement}: NativeScrollEvent): boolean {
@@ -38,8 +43,7 @@ export function MessageList({
   const list = useRef<FlashListRef<MessageRow>>(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   const lastRow = rows.at(-1);
-  const lastQueuedKey =
-    lastRow?.status === 'pending' ? lastRow.key : null;
+  const lastQueuedKey = lastRow?.status === 'pending' ? lastRow.key : null;
 
   // Sending returns to the end from any position. An incoming message does so only from near the end.
   useEffect(() => {

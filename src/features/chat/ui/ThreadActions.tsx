@@ -22,8 +22,16 @@ export function ThreadActions({conversation}: {conversation: Conversation}): Rea
 
   return (
     <>
-      {participantType !== 'staff' && <IconButton icon={User} label={t('thread.viewProfile')} onPress={openProfile} />}
-      {phone ? <IconButton icon={Phone} label={t('thread.call', {name})} onPress={() => openDialer(phone)} /> : null}
+      {participantType !== 'staff' && (
+        <IconButton icon={User} label={t('thread.viewProfile')} onPress={openProfile} />
+      )}
+      {phone ? (
+        <IconButton
+          icon={Phone}
+          label={t('thread.call', {name})}
+          onPress={() => openDialer(phone)}
+        />
+      ) : null}
     </>
   );
 }

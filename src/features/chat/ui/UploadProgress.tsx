@@ -19,10 +19,16 @@ export function UploadProgress({entry}: {entry: OutboxEntry}): ReactElement | nu
     <View style={styles.row}>
       <View style={styles.progress}>
         <AppText variant="caption" color="textSecondary">
-{progress === undefined ? t('outbox.waitingToUpload') : t('outbox.uploadedPercentage', {percentage: Math.round(progress * 100)})}
-</AppText>
-<ProgressBar value={progress ?? 0} max={1} label={t('outbox.uploading', {name: entry.attachment.name})} />
-</View>
+          {progress === undefined
+            ? t('outbox.waitingToUpload')
+            : t('outbox.uploadedPercentage', {percentage: Math.round(progress * 100)})}
+        </AppText>
+        <ProgressBar
+          value={progress ?? 0}
+          max={1}
+          label={t('outbox.uploading', {name: entry.attachment.name})}
+        />
+      </View>
       <TextButton
         label={t('common:actions.cancel')}
         accessibilityLabel={t('outbox.cancelUpload')}
