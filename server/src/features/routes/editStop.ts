@@ -2,7 +2,7 @@ import {eq} from 'drizzle-orm';
 import type {Transaction} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {requireRecord} from '../../http/commonErrors.ts';
-import {toMinuteOfDay} from '../../lib/businessTime.ts';
+import {assertValidWindow, type TimeWindow} from '../booking-editor/assertValidWindow.ts';
 import {insertBookingEvents, type ChangeContext} from '../bookings/insertBookingEvents.ts';
 import {bookings} from '../bookings/tables.ts';
 import {editRoute} from './editRoute.ts';
@@ -12,26 +12,16 @@ import type {StopParams, StopWindowInput} from './inputSchemas.ts';
 import {isPrimaryStop, type PlannedStop, type StopBooking} from './routePlan.ts';
 import type {Route} from './schemas.ts';
 
-type StopWindow = Omit<StopWindowInput, 'updatedAt'>;
-
 function requireStop(stops: PlannedStop[], stopId: string): PlannedStop {
   const stop = stops.find(({id}) => id === stopId);
   return requireRecord(stop, 'Stop', stopId);
-}
-
-function assertValidWindow({windowStart, windowEnd}: StopWindow): void {
-  if (toMinuteOfDay(windowEnd) - toMinuteOfDay(windowStart) < 30) {
-    throw routeErrors.create('stop_window_too_short', 'The window is under 30 minutes', {
-      field: 'windowEnd',
-    });
-  }
 }
 
 async function saveBookingWindow(
   transaction: Transaction,
   context: ChangeContext,
   booking: StopBooking,
-  window: StopWindow,
+  window: TimeWindow,
 ): Promise<void> {
   const from = `${booking.windowStart}–${booking.windowEnd}`;
   const to = `${window.windowStart}–${window.windowEnd}`;

@@ -1,0 +1,40 @@
+import {isEqual} from 'es-toolkit';
+import type {Route, RouteOptimisation} from '@/shared/api/generated/api.schemas';
+import {i18n} from '@/shared/i18n/i18n';
+import {formatDistance} from '@/shared/lib/numbers';
+import {formatMinutes} from './describeStop';
+
+export interface OptimisationResult extends RouteOptimisation {
+  previousRoute: Route;
+}
+
+export function getStopIds(route: Route): string[] {
+  return route.stops.map(stop => stop.id);
+}
+
+export function isRouteChanged({route, previousRoute}: OptimisationResult): boolean {
+  return (
+    route.avoidTolls !== previousRoute.avoidTolls ||
+    !isEqual(getStopIds(route), getStopIds(previousRoute))
+  );
+}
+
+/** Words the outcome: "Optimised: 4.2 km shorter, 11 min less driving". */
+export function describeOptimisation(result: OptimisationResult): string {
+  if (!isRouteChanged(result)) {
+    return i18n.t('routes:optimisation.unchanged');
+  }
+  const {route, previousRoute, savedKm, savedMinutes} = result;
+  const fixedStopCount = previousRoute.lateStopCount - route.lateStopCount;
+  const distance = formatDistance(Math.abs(savedKm));
+  const duration = formatMinutes(Math.abs(savedMinutes));
+  const changes = [
+    fixedStopCount > 0 && i18n.t('routes:optimisation.fewerLate', {count: fixedStopCount}),
+    savedKm > 0 && i18n.t('routes:optimisation.shorter', {distance}),
+    savedKm < 0 && i18n.t('routes:optimisation.longer', {distance}),
+    savedMinutes > 0 && i18n.t('routes:optimisation.quicker', {duration}),
+    savedMinutes < 0 && i18n.t('routes:optimisation.slower', {duration}),
+  ].filter(Boolean);
+  const outcome = i18n.t(`routes:optimisation.${route.avoidTolls ? 'doneNoTolls' : 'done'}`);
+  return changes.length > 0 ? `${outcome}: ${changes.join(', ')}` : outcome;
+}

@@ -1,0 +1,61 @@
+import Plus from 'lucide-react-native/icons/plus';
+import RouteIcon from 'lucide-react-native/icons/route';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useAppNavigation} from '@/shared/navigation/paramLists';
+import {EmptyState} from '@/shared/ui/feedback/EmptyState';
+import type {RouteEditor} from '../model/useRouteEditor';
+import {useStopScrolling} from '../model/useStopScrolling';
+import {RouteMap} from './RouteMap';
+import {RouteToolbar} from './RouteToolbar';
+import {StopList} from './StopList';
+import {PANEL_HEIGHT_PERCENT, StopPanel} from './StopPanel';
+
+export function RouteEditorContent({editor}: {editor: RouteEditor}): ReactElement {
+  const {t} = useTranslation('routes');
+  const navigation = useAppNavigation();
+  const {route, stops, focusedStop} = editor;
+  const scrolling = useStopScrolling(stops);
+  const [height, setHeight] = useState(0);
+
+  function showStop(stopId: string): void {
+    editor.focusStop(stopId);
+    scrolling.scrollToStop(stopId);
+  }
+
+  if (stops.length === 0) {
+    return (
+      <EmptyState
+        icon={RouteIcon}
+        title={t('editor.emptyTitle')}
+        message={t('editor.emptyMessage')}
+        action={{
+          label: t('editor.addBookings'),
+          icon: Plus,
+          onPress: () =>
+            navigation.navigate('AddRouteBookings', {routeId: route.id, date: route.date}),
+        }}
+      />
+    );
+  }
+  return (
+    <View style={styles.content} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+      <RouteMap
+        route={route}
+        stops={stops}
+        focusedStopId={focusedStop?.id}
+        bottomInset={Math.round((height * PANEL_HEIGHT_PERCENT) / 100)}
+        onStopPress={showStop}
+      />
+      <StopPanel focusedStopId={focusedStop?.id}>
+        {editor.selection.selectedIds === null && <RouteToolbar editor={editor} />}
+        <StopList editor={editor} scrolling={scrolling} />
+      </StopPanel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flex: 1},
+});

@@ -1,0 +1,51 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Route} from '@/shared/api/generated/api.schemas';
+import {joinParts} from '@/shared/lib/text';
+import {useAppNavigation} from '@/shared/navigation/paramLists';
+import {AppText} from '@/shared/ui/AppText';
+import {Tag} from '@/shared/ui/display/Tag';
+import {Notice} from '@/shared/ui/feedback/Notice';
+import {formatMinutes} from '../model/describeStop';
+
+interface StopListHeaderProps {
+  route: Route;
+  isSaving: boolean;
+}
+
+export function StopListHeader({route, isSaving}: StopListHeaderProps): ReactElement {
+  const {t} = useTranslation('routes');
+  const navigation = useAppNavigation();
+  const schedule = joinParts(
+    t(route.depotAddress ? 'editor.leavesDepot' : 'status.starts', {startTime: route.startTime}),
+    t('editor.driving', {duration: formatMinutes(route.drivingMinutes)}),
+  );
+  return (
+    <View style={styles.header}>
+      {route.driverId === null && (
+        <Notice
+          tone="warning"
+          message={t('editor.needsDriver')}
+          action={{
+            label: t('editor.chooseDriver'),
+            onPress: () => navigation.navigate('EditRoute', {routeId: route.id}),
+          }}
+        />
+      )}
+      {route.isPathEstimated && <Notice tone="warning" message={t('editor.estimatedPath')} />}
+      <View style={styles.summary}>
+        <AppText variant="caption" color="textSecondary" style={styles.schedule}>
+          {isSaving ? t('editor.saving') : schedule}
+        </AppText>
+        {route.avoidTolls && <Tag label={t('editor.noTolls')} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {gap: 6, paddingHorizontal: 16, paddingTop: 6},
+  summary: {minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: 8},
+  schedule: {flex: 1},
+});
