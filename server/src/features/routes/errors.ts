@@ -13,7 +13,6 @@ export const routeErrors = defineErrors({
   stop_finished: 422,
   stop_needs_toll: 422,
   stop_unreachable: 422,
-  stop_window_too_short: 422,
   warehouse_address_missing: 422,
 });
 
