@@ -408,7 +408,7 @@ CREATE INDEX "booking_events_booking_index" ON "booking_events" USING btree ("bo
 CREATE INDEX "booking_search_order_index" ON "booking_search" USING btree ("delivery_date","window_start","ref");--> statement-breakpoint
 CREATE INDEX "booking_search_text_index" ON "booking_search" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "bookings_day_index" ON "bookings" USING btree ("delivery_date","window_start","ref");--> statement-breakpoint
-CREATE INDEX "bookings_day_status_index" ON "bookings" USING btree ("delivery_date","status");--> statement-breakpoint
+CREATE INDEX "bookings_day_status_index" ON "bookings" USING btree ("delivery_date","status","kind");--> statement-breakpoint
 CREATE INDEX "bookings_customer_index" ON "bookings" USING btree ("customer_id","delivery_date");--> statement-breakpoint
 CREATE INDEX "bookings_driver_index" ON "bookings" USING btree ("driver_id","delivery_date");--> statement-breakpoint
 CREATE INDEX "bookings_vehicle_index" ON "bookings" USING btree ("vehicle_id","delivery_date");--> statement-breakpoint

@@ -1,5 +1,6 @@
-import {and, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import {and, or, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import {normalizePhone} from '../../lib/phone.ts';
+import {listFullWords} from '../places/addressWords.ts';
 
 const TRIGRAM_LENGTH = 3;
 /** With fewer digits, text such as `88-92` is a street number. */
@@ -37,7 +38,11 @@ export function buildSearchCondition(column: SQLWrapper, searchText: string): SQ
     .split(/[\s,]+/)
     .filter(word => /[\p{Letter}\p{Number}]/u.test(word));
   const conditions = words.map((word, index) =>
-    buildWordCondition(column, word, index === words.length - 1),
+    or(
+      ...[word, ...listFullWords(word)].map(spelling =>
+        buildWordCondition(column, spelling, index === words.length - 1),
+      ),
+    ),
   );
   return and(...conditions) ?? sql`false`;
 }

@@ -84,7 +84,7 @@ export const bookings = pgTable(
   },
   table => [
     index('bookings_day_index').on(table.deliveryDate, table.windowStart, table.ref),
-    index('bookings_day_status_index').on(table.deliveryDate, table.status),
+    index('bookings_day_status_index').on(table.deliveryDate, table.status, table.kind),
     index('bookings_customer_index').on(table.customerId, table.deliveryDate),
     index('bookings_driver_index').on(table.driverId, table.deliveryDate),
     index('bookings_vehicle_index').on(table.vehicleId, table.deliveryDate),

@@ -1,0 +1,103 @@
+import {eq} from 'drizzle-orm';
+import {range} from 'es-toolkit';
+import {expect, it} from 'vitest';
+import {fetchBookingIds, fetchBookingPage} from '../../../test/bookingRequests.ts';
+import {buildAddress, insertBooking, insertCustomer} from '../../../test/factories.ts';
+import {server, setUpTestServer} from '../../../test/testServer.ts';
+import {customers} from '../customers/tables.ts';
+import {bookings} from './tables.ts';
+
+setUpTestServer();
+
+it.each([
+  ['reference', ['RB-77482', 'rb77482', 'rb 77482', '77482', '#77482']],
+  ['customer name', ['nguyen', 'NGUYỄN', "o'brien", 'O’Brien', 'obrien thu', '王芳']],
+  ['contact', ['priya', '5550 9876', '(02) 5550 9876']],
+  [
+    'phone number',
+    ['0491 570 313', '0491-570-313', '+61 (0)491 570 313', '61491570313', '570 313'],
+  ],
+  ['address', ['3/45 Crown St', '45 crown street, surry hills', 'crown nguyen', 'Surry']],
+])('finds a booking on any date by its %s', async (_field, queries) => {
+  const customer = await insertCustomer({name: "Thu Nguyễn-O'Brien 王芳", phone: '+61491570313'});
+  const booking = await insertBooking({
+    ref: 'RB-77482',
+    customerId: customer.id,
+    contactName: 'Priya',
+    contactPhone: '+61255509876',
+    dropoffAddress: buildAddress(3, '3/45 Crown Street, Surry Hills NSW 2010'),
+    deliveryDate: '2025-06-01',
+  });
+  await insertBooking({customerId: (await insertCustomer({name: 'Grace Wu'})).id});
+
+  for (const q of queries) {
+    expect(await fetchBookingIds({q}), q).toEqual([booking.id]);
+  }
+});
+
+it('finds an abbreviated street type', async () => {
+  const booking = await insertBooking({
+    dropoffAddress: buildAddress(3, '17 Glebe Point Road, Glebe NSW 2037'),
+  });
+
+  expect(await fetchBookingIds({q: '17 Glebe Pt Rd'})).toEqual([booking.id]);
+});
+
+it('matches a street number in full', async () => {
+  const booking = await insertBooking({dropoffAddress: buildAddress(4)});
+  await insertBooking({dropoffAddress: buildAddress(14)});
+  await insertBooking({dropoffAddress: buildAddress(41)});
+
+  expect(await fetchBookingIds({q: '4 North St'})).toEqual([booking.id]);
+});
+
+it('does not match the warehouse address', async () => {
+  await insertBooking({useWarehouse: true});
+
+  expect(await fetchBookingIds({q: 'Alexandria'})).toEqual([]);
+});
+
+it.each(['%', '_', 'L_nh', 'L%n', '\\'])('does not treat %s as a pattern', async q => {
+  await insertBooking();
+
+  expect(await fetchBookingIds({q})).toEqual([]);
+});
+
+it("follows a change of the customer's name", async () => {
+  const booking = await insertBooking();
+
+  await server.database
+    .update(customers)
+    .set({name: 'Banksia Books'})
+    .where(eq(customers.id, booking.customerId));
+
+  expect(await fetchBookingIds({q: 'banksia'})).toEqual([booking.id]);
+  expect(await fetchBookingIds({q: 'linh'})).toEqual([]);
+});
+
+it('follows a change of address', async () => {
+  const booking = await insertBooking();
+
+  await server.database.update(bookings).set({dropoffAddress: buildAddress(3, '9 Queen Street')});
+
+  expect(await fetchBookingIds({q: 'queen'})).toEqual([booking.id]);
+});
+
+it('pages through the matches with the newest first', async () => {
+  const matches = await Promise.all(
+    range(5).map(index => insertBooking({deliveryDate: `2027-01-0${9 - index}`})),
+  );
+
+  expect(await fetchBookingIds({q: 'linh', limit: 2})).toEqual(matches.map(match => match.id));
+});
+
+it.each([1, 50])('counts the matches of every status with limit %i', async limit => {
+  for (const status of ['pending', 'pending', 'delivered'] as const) {
+    await insertBooking({status});
+  }
+  await insertBooking({customerId: (await insertCustomer({name: 'Grace Wu'})).id});
+
+  const page = await fetchBookingPage({q: 'linh', status: 'pending', limit});
+
+  expect(page.statusCounts).toMatchObject({pending: 2, delivered: 1});
+});

@@ -1,0 +1,29 @@
+import {uniq} from 'es-toolkit';
+import type {Booking, BulkResult} from '@/shared/api/generated/api.schemas';
+import {i18n} from '@/shared/i18n/i18n';
+
+/** Words a bulk result, as in "182 updated, 3 skipped: already delivered". */
+export function describeResult({updatedIds, skipped}: BulkResult, bookings: Booking[]): string {
+  const counts = {updatedCount: updatedIds.length, skippedCount: skipped.length};
+  const [reason, ...otherReasons] = uniq(skipped.map(booking => booking.reason));
+  if (reason === undefined) {
+    const [booking] = bookings;
+    return booking && bookings.length === 1
+      ? i18n.t('bookings:result.updatedOne', {ref: booking.ref})
+      : i18n.t('bookings:result.updated', counts);
+  }
+  if (otherReasons.length > 0) {
+    return i18n.t('bookings:result.skipped', counts);
+  }
+  return i18n.t('bookings:result.skippedForReason', {
+    ...counts,
+    reason: i18n.t(`bookings:result.skipReason.${reason}`),
+  });
+}
+
+export function describeRouteRemovals(result: BulkResult, bookings: Booking[]): string | null {
+  const removed = bookings.filter(booking => result.removedFromRouteIds.includes(booking.id));
+  return removed[0]
+    ? i18n.t('bookings:result.removedFromRoute', {count: removed.length, ref: removed[0].ref})
+    : null;
+}
