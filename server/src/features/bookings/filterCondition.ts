@@ -6,7 +6,7 @@ import {bookingTimeliness} from './timeliness.ts';
 
 const hasStop = sql`exists (select from ${routeStops} where ${routeStops.bookingId} = ${bookings.id})`;
 
-function buildIfSet<Value>(
+export function buildIfSet<Value>(
   value: Value | undefined,
   build: (value: Value) => SQL,
 ): SQL | undefined {

@@ -13,6 +13,9 @@ import {
 } from './fieldSchemas.ts';
 import {bookingSchema} from './schemas.ts';
 
+/** Must exceed the largest page size. */
+export const MAX_COUNTED_MATCHES = 250;
+
 const bookingFiltersSchema = z
   .object({
     date: dateSchema,
@@ -41,8 +44,7 @@ export const bookingPageSchema = createListSchema(bookingSchema)
   .extend({statusCounts: statusCountsSchema})
   .meta({
     id: 'BookingPage',
-    description:
-      'statusCounts follows every filter except status. If a search without a date has more than one page, it counts only the newest matches.',
+    description: `statusCounts follows every filter except status. If a search without a date has more than one page, it counts only the newest matches, at most ${MAX_COUNTED_MATCHES}.`,
   });
 
 export type BookingFilters = z.output<typeof bookingFiltersSchema>;

@@ -1,13 +1,12 @@
-import {and, eq} from 'drizzle-orm';
+import {and, eq, gte, lte, type SQL} from 'drizzle-orm';
 import type {Queryable} from '../../db/database.ts';
-import {buildFilterCondition} from './filterCondition.ts';
+import {buildFilterCondition, buildIfSet} from './filterCondition.ts';
 import {buildCursorCondition, buildListOrder} from './listOrder.ts';
-import type {BookingListQuery} from './listSchemas.ts';
+import {MAX_COUNTED_MATCHES, type BookingListQuery} from './listSchemas.ts';
 import {buildSearchCondition} from './searchCondition.ts';
 import {bookings, bookingSearch} from './tables.ts';
 
-const SCANNED_ROW_COUNT = 20_000;
-const MAX_COUNTED_MATCHES = 500;
+const SCANNED_ROW_COUNT = 10_000;
 
 type SearchQuery = BookingListQuery & {q: string};
 
@@ -17,33 +16,43 @@ interface SearchMatches {
   countedIds: string[];
 }
 
-/** Reads the next SCANNED_ROW_COUNT rows in list order, and stops at `query.limit` matches. */
-async function scanForMatches(database: Queryable, query: SearchQuery): Promise<string[]> {
-  const scanned = database
-    .select()
-    .from(bookingSearch)
-    .where(buildCursorCondition(bookingSearch, query))
-    .orderBy(...buildListOrder(bookingSearch, query))
-    .limit(SCANNED_ROW_COUNT)
-    .as('scanned');
-  const rows = await database
-    .select({id: bookings.id})
-    .from(scanned)
-    .innerJoin(bookings, eq(bookings.id, scanned.bookingId))
-    .where(and(buildSearchCondition(scanned.searchText, query.q), buildFilterCondition(query)))
-    .orderBy(...buildListOrder(scanned, query))
-    .limit(query.limit);
-  return rows.map(row => row.id);
+function buildRangeCondition(query: SearchQuery): SQL | undefined {
+  return and(
+    buildIfSet(query.date ?? query.from, date => gte(bookingSearch.deliveryDate, date)),
+    buildIfSet(query.date ?? query.to, date => lte(bookingSearch.deliveryDate, date)),
+    buildCursorCondition(bookingSearch, query),
+  );
 }
 
-async function findAllMatches(database: Queryable, query: SearchQuery): Promise<string[]> {
-  const rows = await database
-    .select({id: bookings.id})
+/** `scan` reads the next SCANNED_ROW_COUNT rows in list order. `index` looks up every match. */
+async function selectMatchIds(
+  database: Queryable,
+  query: SearchQuery,
+  strategy: 'scan' | 'index',
+): Promise<string[]> {
+  const isScan = strategy === 'scan';
+  const textCondition = isScan
+    ? undefined
+    : buildSearchCondition(bookingSearch.searchText, query.q);
+  const orderedRows = database
+    .select()
     .from(bookingSearch)
-    .innerJoin(bookings, eq(bookings.id, bookingSearch.bookingId))
+    .where(and(buildRangeCondition(query), textCondition))
+    .orderBy(...buildListOrder(bookingSearch, query));
+  const candidates = (isScan ? orderedRows.limit(SCANNED_ROW_COUNT) : orderedRows).as('candidates');
+
+  const matches = database
+    .select({id: bookings.id})
+    .from(candidates)
+    .innerJoin(bookings, eq(bookings.id, candidates.bookingId))
     .where(
-      and(buildSearchCondition(bookingSearch.searchText, query.q), buildFilterCondition(query)),
-    );
+      and(
+        isScan ? buildSearchCondition(candidates.searchText, query.q) : undefined,
+        buildFilterCondition(query),
+      ),
+    )
+    .orderBy(...buildListOrder(candidates, query));
+  const rows = await (query.date ? matches : matches.limit(MAX_COUNTED_MATCHES));
   return rows.map(row => row.id);
 }
 
@@ -51,17 +60,19 @@ async function findAllMatches(database: Queryable, query: SearchQuery): Promise<
  * The trigram index is unordered, so it costs time in proportion to all matches. A common term
  * fills its page from a short ordered scan instead, and only a rare term goes to the index.
  */
+async function findMatchIds(database: Queryable, query: SearchQuery): Promise<string[]> {
+  const ids = await selectMatchIds(database, query, 'scan');
+  return ids.length > query.limit ? ids : selectMatchIds(database, query, 'index');
+}
+
 export async function searchBookings(
   database: Queryable,
   query: SearchQuery,
 ): Promise<SearchMatches> {
-  const countQuery = {...query, status: undefined, cursor: undefined, limit: MAX_COUNTED_MATCHES};
-  if (query.date === undefined) {
-    const pageIds = await scanForMatches(database, {...query, limit: query.limit + 1});
-    if (pageIds.length > query.limit) {
-      return {pageIds, countedIds: await scanForMatches(database, countQuery)};
-    }
+  const pageIds = await findMatchIds(database, query);
+  if (!query.status && !query.cursor) {
+    return {pageIds, countedIds: pageIds};
   }
-  const ids = await findAllMatches(database, countQuery);
-  return {pageIds: ids, countedIds: ids};
+  const countedIds = await findMatchIds(database, {...query, status: undefined, cursor: undefined});
+  return {pageIds, countedIds};
 }

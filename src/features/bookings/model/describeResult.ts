@@ -1,16 +1,13 @@
-import {uniq} from 'es-toolkit';
+import {compact, uniq} from 'es-toolkit';
 import type {Booking, BulkResult} from '@/shared/api/generated/api.schemas';
 import {i18n} from '@/shared/i18n/i18n';
 
 /** Words a bulk result, as in "182 updated, 3 skipped: already delivered". */
-export function describeResult({updatedIds, skipped}: BulkResult, bookings: Booking[]): string {
+export function describeResult({updatedIds, skipped}: BulkResult): string {
   const counts = {updatedCount: updatedIds.length, skippedCount: skipped.length};
   const [reason, ...otherReasons] = uniq(skipped.map(booking => booking.reason));
   if (reason === undefined) {
-    const [booking] = bookings;
-    return booking && bookings.length === 1
-      ? i18n.t('bookings:result.updatedOne', {ref: booking.ref})
-      : i18n.t('bookings:result.updated', counts);
+    return i18n.t('bookings:result.updated', counts);
   }
   if (otherReasons.length > 0) {
     return i18n.t('bookings:result.skipped', counts);
@@ -26,4 +23,15 @@ export function describeRouteRemovals(result: BulkResult, bookings: Booking[]): 
   return removed[0]
     ? i18n.t('bookings:result.removedFromRoute', {count: removed.length, ref: removed[0].ref})
     : null;
+}
+
+/** Words a result in which nothing was skipped, for a toast. */
+export function describeSuccess(result: BulkResult, bookings: Booking[]): string {
+  const routeRemovals = describeRouteRemovals(result, bookings);
+  const [booking] = bookings;
+  if (booking && bookings.length === 1) {
+    const key = routeRemovals ? 'updatedOneOffRoute' : 'updatedOne';
+    return i18n.t(`bookings:result.${key}`, {ref: booking.ref});
+  }
+  return compact([describeResult(result), routeRemovals]).join('. ');
 }

@@ -1,8 +1,7 @@
-import {compact} from 'es-toolkit';
 import {useState} from 'react';
 import type {Booking, BulkResult} from '@/shared/api/generated/api.schemas';
 import {hideToast, showToast} from '@/shared/ui/feedback/toastStore';
-import {describeResult, describeRouteRemovals} from './describeResult';
+import {describeSuccess} from './describeResult';
 
 export type ActionName = 'assign' | 'unassign' | 'status' | 'reschedule';
 
@@ -42,13 +41,8 @@ export function useBookingActions(onCompleted?: () => void): BookingActions {
       setVisibleSheet('result');
       return;
     }
-    const bookings = target?.bookings ?? [];
-    const sentences = [
-      describeResult(newResult, bookings),
-      describeRouteRemovals(newResult, bookings),
-    ];
     setVisibleSheet(null);
-    showToast(compact(sentences).join('. '));
+    showToast(describeSuccess(newResult, target?.bookings ?? []));
   }
 
   return {target, visibleSheet, result, startAction, setVisibleSheet, showResult};

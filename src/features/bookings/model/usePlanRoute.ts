@@ -1,11 +1,13 @@
-import {useMutation} from '@tanstack/react-query';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {uniq} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {sendWithCapacityCheck} from '@/entities/capacity/sendWithCapacityCheck';
+import {getRouteErrorMessage} from '@/entities/route/getRouteErrorMessage';
+import {getRouteQueryKey} from '@/entities/route/useRoute';
 import type {Booking} from '@/shared/api/generated/api.schemas';
 import {createRoute} from '@/shared/api/generated/routes';
 import {useAppNavigation} from '@/shared/navigation/paramLists';
-import {showErrorToast, showToast} from '@/shared/ui/feedback/toastStore';
+import {showToast} from '@/shared/ui/feedback/toastStore';
 import {getBookingIds} from './bookingSummary';
 
 interface RoutePlanner {
@@ -17,6 +19,7 @@ interface RoutePlanner {
 export function usePlanRoute(bookings: Booking[], onPlanned: () => void): RoutePlanner {
   const {t} = useTranslation('bookings');
   const navigation = useAppNavigation();
+  const queryClient = useQueryClient();
   const mutation = useMutation({
     mutationFn: (date: string) =>
       sendWithCapacityCheck(overrideCapacity =>
@@ -24,11 +27,12 @@ export function usePlanRoute(bookings: Booking[], onPlanned: () => void): RouteP
       ),
     onSuccess(route) {
       if (route) {
+        queryClient.setQueryData(getRouteQueryKey(route.id), route);
         onPlanned();
         navigation.navigate('RouteEditor', {routeId: route.id});
       }
     },
-    onError: showErrorToast,
+    onError: error => showToast(getRouteErrorMessage(error), {isError: true}),
     meta: {changes: ['routes', 'bookings']},
   });
 

@@ -55,7 +55,7 @@ function confirmFinalStatus(bookings: Booking[], status: BookingStatus): Promise
       status: i18n.t(`bookingTerms:status.${status}`).toLowerCase(),
     }),
     message: i18n.t('bookings:status.confirmMessage'),
-    confirmLabel: i18n.t('bookings:status.confirm'),
+    confirmLabel: i18n.t('bookings:actions.confirm'),
     cancelLabel: i18n.t('states.goBack'),
     isDestructive: status !== 'delivered',
   });

@@ -34,7 +34,7 @@ export function ResultSheet({
       onClose={onClose}
       icon={TriangleAlert}
       iconTone="warning"
-      title={describeResult(result, bookings)}
+      title={describeResult(result)}
       footer={<Button label={t('common:actions.done')} onPress={onClose} />}>
       {routeRemovals !== null && <Notice tone="information" icon={Route} message={routeRemovals} />}
       <DividedRows>

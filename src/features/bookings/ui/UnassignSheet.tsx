@@ -23,7 +23,7 @@ export function UnassignSheet(sheet: ActionSheetProps): ReactElement {
         <>
           <ErrorNotice error={mutation.error} />
           <Button
-            label={t('actions.unassign')}
+            label={t('actions.confirm')}
             isLoading={mutation.isPending}
             onPress={mutation.mutate}
           />

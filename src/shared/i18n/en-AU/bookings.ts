@@ -47,6 +47,7 @@ export const bookings = {
     status: 'Status',
     reschedule: 'Reschedule',
     planRoute: 'Plan route',
+    confirm: 'Confirm',
     planning: 'Planning…',
     mixedDates: 'A route covers one day. Select bookings with the same date.',
   },
@@ -104,7 +105,6 @@ export const bookings = {
     deliveredTime: 'Delivered at',
     confirmTitle: 'Mark {{subject}} as {{status}}?',
     confirmMessage: 'This is final. The status can’t be changed afterwards.',
-    confirm: 'Confirm',
   },
   reschedule: {
     title: 'Reschedule {{subject}}',
@@ -118,6 +118,7 @@ export const bookings = {
   result: {
     updated: '{{updatedCount}} updated',
     updatedOne: '{{ref}} updated',
+    updatedOneOffRoute: '{{ref}} updated and taken off its route',
     skipped: '{{updatedCount}} updated, {{skippedCount}} skipped',
     skippedForReason: '{{updatedCount}} updated, {{skippedCount}} skipped: {{reason}}',
     removedFromRoute_one: '{{ref}} was taken off its route',
