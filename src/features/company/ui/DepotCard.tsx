@@ -6,6 +6,7 @@ import type {Address} from '@/shared/api/generated/api.schemas';
 import {Card} from '@/shared/ui/display/Card';
 import {Notice} from '@/shared/ui/feedback/Notice';
 import type {CompanyFormValues} from '../model/useCompanyForm';
+import {DepotMap} from './DepotMap';
 
 interface DepotCardProps {
   control: Control<CompanyFormValues>;
@@ -27,6 +28,7 @@ export function DepotCard({control, savedAddress}: DepotCardProps): ReactElement
         onChange={field.onChange}
       />
       {isMoved && <Notice tone="warning" message={t('details.depotChange')} />}
+      {address && <DepotMap address={address} />}
     </Card>
   );
 }
