@@ -1,22 +1,13 @@
-import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
 import type {LucideIcon} from 'lucide-react-native';
-import {
-  useContext,
-  useState,
-  type ComponentType,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
-import {TextInput, View, type TextInputInstance, type TextInputProps} from 'react-native';
+import {useContext, useState, type ReactElement, type ReactNode} from 'react';
+import {TextInput, View} from 'react-native';
 import {MAX_FONT_SCALE, textVariants} from '@/shared/theme/typography';
 import {createThemedStyles, useActiveColorScheme, useColors} from '@/shared/theme/useTheme';
 import {AppText} from '../AppText';
 import {IsInSheetContext} from '../sheets/IsInSheetContext';
 import {FieldFrame, type FieldFrameProps} from './FieldFrame';
+import {SheetTextInput, type InputProps} from './SheetTextInput';
 import {useFieldStyles} from './useFieldStyles';
-
-type InputProps = TextInputProps & {ref?: Ref<TextInputInstance>};
 
 export interface TextFieldProps extends FieldFrameProps, Omit<InputProps, 'style'> {
   icon?: LucideIcon;
@@ -50,10 +41,7 @@ export function TextField({
   const colors = useColors();
   const colorScheme = useActiveColorScheme();
   const [isFocused, setIsFocused] = useState(false);
-  // A sheet follows the keyboard only for its own input component.
-  const Input = (
-    useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput
-  ) as ComponentType<InputProps>;
+  const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
 
   return (
     <FieldFrame label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
