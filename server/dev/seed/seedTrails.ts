@@ -1,6 +1,7 @@
 import {and, between, eq} from 'drizzle-orm';
 import type {Database} from '../../src/db/database.ts';
 import type {Dependencies} from '../../src/dependencies.ts';
+import {issueToken} from '../../src/features/auth/accessTokens.ts';
 import {recordHeartbeat} from '../../src/features/driver-api/recordHeartbeat.ts';
 import {refreshLiveEtas} from '../../src/features/live-etas/refreshLiveEtas.ts';
 import {toRoute} from '../../src/features/routes/getRoute.ts';
@@ -69,7 +70,11 @@ async function seedVehicleTrail(dependencies: Dependencies, vehicle: DemoVehicle
   const now = dependencies.clock.now();
   const today = toBusinessDate(now);
   const endTime = now.getTime() - (vehicle.isOffline ? OFFLINE_DURATION_MS : 0);
-  const lastPingAt = (await getVehicle(dependencies, vehicle.id)).lastPingAt ?? new Date(0);
+  const storedVehicle = await getVehicle(dependencies, vehicle.id);
+  if (!storedVehicle.lastPingAt) {
+    await issueToken(dependencies.database, {subjectType: 'tracker', subjectId: vehicle.id}, null);
+  }
+  const lastPingAt = storedVehicle.lastPingAt ?? new Date(0);
 
   const pings: SeededPing[] = [];
   for (const route of await listRecentRoutes(dependencies.database, vehicle.id, today)) {

@@ -5,6 +5,8 @@ interface ApiRequest {
   body?: object;
 }
 
+export class RevokedTokenError extends Error {}
+
 /** Sends a request to the public API and returns its JSON body. Throws on any status but success. */
 export async function callApi<Result>(
   serverUrl: string,
@@ -16,6 +18,9 @@ export async function callApi<Result>(
     body: JSON.stringify(body),
   });
   const text = await response.text();
+  if (response.status === 401) {
+    throw new RevokedTokenError(`${method} ${path} returned 401`);
+  }
   if (!response.ok) {
     throw new Error(`${method} ${path} returned ${response.status}: ${text}`);
   }

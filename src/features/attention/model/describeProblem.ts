@@ -2,12 +2,8 @@ import type {AttentionBooking} from '@/shared/api/generated/api.schemas';
 import {i18n} from '@/shared/i18n/i18n';
 import {toBusinessTime} from '@/shared/lib/businessTime';
 import {formatWindow} from '@/shared/lib/formatDate';
+import {formatDuration} from '@/shared/lib/formatDuration';
 import type {BookingGroupName} from './attentionRows';
-
-function formatLateness(lateMinutes: number): string {
-  const duration = {hours: Math.floor(lateMinutes / 60), minutes: lateMinutes % 60};
-  return i18n.t(duration.hours > 0 ? 'attention:lateHours' : 'attention:lateMinutes', duration);
-}
 
 export function describeProblem(
   groupName: BookingGroupName,
@@ -15,7 +11,7 @@ export function describeProblem(
 ): {status: string; detail: string} {
   if (groupName === 'late') {
     return {
-      status: formatLateness(lateMinutes),
+      status: i18n.t('attention:lateBy', {duration: formatDuration(lateMinutes)}),
       detail: eta
         ? i18n.t('attention:dueWithEta', {windowEnd, eta: toBusinessTime(eta)})
         : i18n.t('attention:overdue', {windowEnd}),

@@ -16,7 +16,7 @@ interface LoadMeterProps {
 export function LoadMeter({label, value, limit, formatLimit}: LoadMeterProps): ReactElement {
   const {t} = useTranslation('vehicles');
   const isOverLimit = value !== undefined && value > limit;
-  const valueText = value === undefined ? '–' : formatNumber(value, value < 100 ? 1 : 0);
+  const valueText = value === undefined ? '–' : formatNumber(value, value < 100 ? 2 : 0);
   return (
     <View style={styles.meter}>
       <DetailRow

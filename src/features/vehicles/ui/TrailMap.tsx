@@ -17,6 +17,7 @@ export function TrailMap({vehicle}: {vehicle: Vehicle}): ReactElement {
   const isFocused = useIsFocused();
   const today = useToday();
   const [date, setDate] = useState(today);
+  const [recentreCount, setRecentreCount] = useState(0);
   const trailQuery = useTrail(vehicle.id, date, isFocused && vehicle.online && date === today);
   const trail = trailQuery.data;
 
@@ -47,12 +48,12 @@ export function TrailMap({vehicle}: {vehicle: Vehicle}): ReactElement {
       <MapPanel
         markers={markers}
         paths={paths}
-        fitKey={`${date} ${trail?.startedAt}`}
+        fitKey={`${date} ${trail?.startedAt} ${recentreCount}`}
         onMarkerPress={showMarkerLabel}
         style={styles.map}>
         <TrailDateButton date={date} today={today} onChange={setDate} />
       </MapPanel>
-      <TrailSummary query={trailQuery} />
+      <TrailSummary query={trailQuery} onRecentre={() => setRecentreCount(recentreCount + 1)} />
     </>
   );
 }

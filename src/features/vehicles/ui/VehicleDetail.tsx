@@ -13,15 +13,15 @@ import {VehicleReadings} from './VehicleReadings';
 export function VehicleDetail({vehicle}: {vehicle: Vehicle}): ReactElement {
   const {t} = useTranslation('vehicles');
   const queryClient = useQueryClient();
-  const {data: load} = useVehicleLoad(vehicle.id);
+  const loadQuery = useVehicleLoad(vehicle.id);
   return (
     <>
       <TrailMap vehicle={vehicle} />
       <ScrollContent onRefresh={() => queryClient.invalidateQueries({queryKey: ['vehicles']})}>
         {!vehicle.active && <Notice tone="warning" message={t('retire.notice')} />}
         <VehicleReadings vehicle={vehicle} />
-        <VehicleLoadCard vehicle={vehicle} load={load} />
-        <VehicleInfoCard vehicle={vehicle} todayBookingCount={load?.bookingCount} />
+        <VehicleLoadCard vehicle={vehicle} loadQuery={loadQuery} />
+        <VehicleInfoCard vehicle={vehicle} todayBookingCount={loadQuery.data?.bookingCount} />
       </ScrollContent>
     </>
   );

@@ -45,6 +45,7 @@ export const vehicles = {
   trail: {
     date: 'Trail date',
     distance: '{{distance}} driven',
+    recentre: 'Recentre map',
     approximate: 'Partly approximate',
     parked: 'Parked {{times}}',
     empty: 'No trail for this day. Try another date.',
