@@ -4,7 +4,7 @@ import {assertUnchanged} from '../../http/commonErrors.ts';
 import {solveInProcess} from '../../solver/solveInProcess.ts';
 import {getTravelMatrix} from '../travel-times/getTravelMatrix.ts';
 import {getLateSeconds} from './etas.ts';
-import {toRoute} from './getRoute.ts';
+import {getRoute, toRoute} from './getRoute.ts';
 import type {OptimiseInput} from './inputSchemas.ts';
 import {loadRoute} from './loadRoutes.ts';
 import {setStopOrder} from './reorderStops.ts';
@@ -55,7 +55,10 @@ export async function optimiseRoute(
   assertUnchanged(previous, updatedAt);
   const {stops} = await findBestPlan(dependencies, {...previous, avoidTolls});
   const stopIds = stops.map(stop => stop.id);
-  const route = await setStopOrder(dependencies, routeId, {stopIds, avoidTolls, updatedAt});
+  const isUnchanged = stops === previous.stops && avoidTolls === previous.avoidTolls;
+  const route = isUnchanged
+    ? await getRoute(dependencies.database, routeId)
+    : await setStopOrder(dependencies, routeId, {stopIds, avoidTolls, updatedAt});
   return {
     route,
     windowViolations: route.stops

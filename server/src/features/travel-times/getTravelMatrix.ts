@@ -24,6 +24,9 @@ export async function getTravelMatrix(
   points: Coordinates[],
   {avoidTolls, signal, onProgress}: MatrixOptions,
 ): Promise<TravelMatrix> {
+  if (routingEngine.hasFastMatrix) {
+    return routingEngine.getMatrix(points, points, {avoidTolls});
+  }
   const keyedPoints = points.map(point => ({point, key: toPointKey(point)}));
   const costs = new Map(keyedPoints.map(({key}) => [key, new Map<string, TravelCost | null>()]));
 

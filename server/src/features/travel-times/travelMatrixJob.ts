@@ -38,6 +38,9 @@ async function runJob(
   {points, avoidTolls}: TravelMatrixJob,
   signal: AbortSignal,
 ): Promise<void> {
+  if (backgroundRoutingEngine.hasFastMatrix) {
+    return;
+  }
   try {
     await getTravelMatrix({database, routingEngine: backgroundRoutingEngine, clock}, points, {
       avoidTolls,

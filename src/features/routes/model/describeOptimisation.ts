@@ -25,7 +25,9 @@ export function describeOptimisation(result: OptimisationResult): string {
     return i18n.t('routes:optimisation.unchanged');
   }
   const {route, previousRoute, savedKm, savedMinutes} = result;
-  const fixedStopCount = previousRoute.lateStopCount - route.lateStopCount;
+  // A new order has no live ETAs until the next position, so its lateness is not comparable with theirs.
+  const hadLiveEtas = previousRoute.stops.some(stop => stop.liveEta !== null);
+  const fixedStopCount = hadLiveEtas ? 0 : previousRoute.lateStopCount - route.lateStopCount;
   const distance = formatDistance(Math.abs(savedKm));
   const duration = formatMinutes(Math.abs(savedMinutes));
   const changes = [

@@ -1,8 +1,13 @@
 import type {Coordinates} from '../../../lib/geo.ts';
 import {closeProcessPool, createProcessPool} from '../../../lib/processPool.ts';
-import {RoutingError, type RoutingEngine, type RoutingPriority} from '../RoutingEngine.ts';
 import {
-  MAX_ROAD_DISTANCE_METRES,
+  createNoRoadNearbyError,
+  isUnroutable,
+  RoutingError,
+  type RoutingEngine,
+  type RoutingPriority,
+} from '../RoutingEngine.ts';
+import {
   toCosting,
   toLeg,
   toLocation,
@@ -22,10 +27,6 @@ const TRACE_BREAKAGE_DISTANCE_METRES = 5000;
 /** Valhalla's messages for locations that cannot be joined by road. The addon reports no error code. */
 const UNROUTABLE_MESSAGE =
   /No suitable edges|No path could be found|unconnected regions|exceeds the max distance|failed to find|failed to snap|Cannot reach|No data found/i;
-
-function isUnroutable(error: unknown): boolean {
-  return error instanceof RoutingError && error.code === 'no_road_path';
-}
 
 export function createValhallaEngine(
   tilesDirectory: string,
@@ -66,14 +67,7 @@ export function createValhallaEngine(
       locations: points.map(toLocation),
     });
     const point = points.find((_point, index) => !locations[index]?.edges?.length);
-    if (!point) {
-      throw error;
-    }
-    throw new RoutingError(
-      'no_road_nearby',
-      `No road within ${MAX_ROAD_DISTANCE_METRES} m of ${point.lat}, ${point.lng}`,
-      {point},
-    );
+    throw point ? createNoRoadNearbyError(point) : error;
   }
 
   return {
@@ -86,6 +80,10 @@ export function createValhallaEngine(
       const {trip} = await runAction('route', request).catch((error: unknown) =>
         diagnoseFailure(error, [from, to]),
       );
+      // Valhalla's exclusion still permits a toll road at either end of the path.
+      if (options.avoidTolls && trip.summary.has_toll) {
+        throw new RoutingError('no_road_path', 'Only a toll road joins the locations');
+      }
       return toLeg(trip);
     },
 

@@ -15,9 +15,8 @@ import {createRequire} from 'node:module';
 import path from 'node:path';
 import {createInterface} from 'node:readline';
 import {text} from 'node:stream/consumers';
+import {createLogReader, type ProgressListener} from './importProgress.ts';
 import {createValhallaConfig, getCurrentTileSetLink} from './valhallaConfig.ts';
-
-type ProgressListener = (line: string) => void;
 
 /** Runs the binary itself, because the package's command-line wrapper exits with 0 on failure. */
 async function buildTileSet(
@@ -44,7 +43,7 @@ async function buildTileSet(
   );
 
   const builder = spawn(binary, ['--config', configFile, extractFile]);
-  createInterface({input: builder.stdout}).on('line', onProgress);
+  createInterface({input: builder.stdout}).on('line', createLogReader(onProgress));
   const [errorOutput] = await Promise.all([text(builder.stderr), once(builder, 'close')]);
 
   const files = await readdir(tileSetDirectory, {recursive: true});

@@ -1,12 +1,10 @@
 import {decodePolyline, encodePolyline, type Coordinates} from '../../../lib/geo.ts';
-import type {Leg, RoutingOptions} from '../RoutingEngine.ts';
-
-export const MAX_ROAD_DISTANCE_METRES = 400;
+import {MAX_ROAD_DISTANCE_METRES, type Leg, type RoutingOptions} from '../RoutingEngine.ts';
 
 interface Trip {
   legs: {shape: string}[];
   /** Kilometres and seconds. */
-  summary: {length: number; time: number};
+  summary: {length: number; time: number; has_toll: boolean};
 }
 
 /** The parts of each action's response that are read. */

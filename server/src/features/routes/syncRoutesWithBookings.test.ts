@@ -1,0 +1,119 @@
+import {beforeEach, expect, it} from 'vitest';
+import {buildAddress, insertCompany, insertDriver} from '../../../test/factories.ts';
+import {insertTestRoute} from '../../../test/routeFactories.ts';
+import {
+  disableRouting,
+  fetchRoute,
+  getStopDistances,
+  insertDeliveries,
+} from '../../../test/routeRequests.ts';
+import {server, setUpTestServer} from '../../../test/testServer.ts';
+import type {BookingRow} from '../bookings/tables.ts';
+import {repairRoutes} from './repairRoutes.ts';
+
+setUpTestServer();
+beforeEach(() => insertCompany());
+
+async function insertAssignedRoute() {
+  const bookings = await insertDeliveries([2, 9, 5], {driverId: (await insertDriver()).id});
+  return {bookings, middleBooking: bookings[1]!, route: await insertTestRoute(bookings)};
+}
+
+function sendBulkAction(action: string, bookings: BookingRow[], body = {}) {
+  const bookingIds = bookings.map(booking => booking.id);
+  const request = server.dispatcherApi.post(`/bookings/bulk/${action}`);
+  return request.send({bookingIds, ...body}).expect(200);
+}
+
+function editBooking({id, updatedAt}: BookingRow, changes: object) {
+  const request = server.dispatcherApi.patch(`/bookings/${id}`);
+  return request.send({updatedAt, ...changes}).expect(200);
+}
+
+it.each([
+  ['reschedule', {deliveryDate: '2027-01-13'}],
+  ['status', {status: 'cancelled'}],
+  ['unassign', {}],
+])('removes the stop and recomputes the route on %s %o', async (action, body) => {
+  const {route, middleBooking} = await insertAssignedRoute();
+
+  await sendBulkAction(action, [middleBooking], body);
+
+  expect(await fetchRoute(route)).toMatchObject({stopCount: 2, distanceKm: 5, totalAmount: 9000});
+});
+
+it('recomputes the route when a booking is deleted', async () => {
+  const {route, middleBooking} = await insertAssignedRoute();
+
+  await server.adminApi.delete(`/bookings/${middleBooking.id}`);
+
+  expect(await fetchRoute(route)).toMatchObject({distanceKm: 5, totalAmount: 9000});
+});
+
+it('removes a booking that is given to another driver', async () => {
+  const {route, middleBooking} = await insertAssignedRoute();
+
+  await sendBulkAction('assign', [middleBooking], {driverId: (await insertDriver()).id});
+
+  expect(getStopDistances(await fetchRoute(route))).toEqual([2, 5]);
+});
+
+it('moves the route to the driver who gets all its unfinished bookings', async () => {
+  const {route, bookings} = await insertAssignedRoute();
+  const {id: driverId} = await insertDriver();
+
+  await sendBulkAction('assign', bookings, {driverId});
+
+  expect(await fetchRoute(route)).toMatchObject({driverId, stopCount: 3});
+});
+
+it('gives a route its first driver when all its bookings are assigned', async () => {
+  const bookings = await insertDeliveries([2, 5]);
+  const route = await insertTestRoute(bookings);
+  const {id: driverId} = await insertDriver();
+
+  await sendBulkAction('assign', bookings, {driverId});
+
+  expect(await fetchRoute(route)).toMatchObject({driverId, stopCount: 2});
+});
+
+it('keeps an assigned booking on a route without a driver when it is edited', async () => {
+  const bookings = await insertDeliveries([2, 5], {status: 'assigned'});
+  const route = await insertTestRoute(bookings, {driverId: null});
+
+  await editBooking(bookings[0]!, {notes: 'Side gate'});
+
+  expect((await fetchRoute(route)).stopCount).toBe(2);
+});
+
+it.each([
+  ['address', {dropoffAddress: buildAddress(3)}, {distanceKm: 5}],
+  ['amount', {amount: 1000}, {totalAmount: 10_000}],
+  ['window', {windowStart: '07:00', windowEnd: '08:00'}, {lateStopCount: 1}],
+  ['kind', {kind: 'collection', pickupAddress: buildAddress(4)}, {stopCount: 3, distanceKm: 5}],
+])("follows an edit of a booking's %s", async (_field, changes, expectedRoute) => {
+  const {route, middleBooking} = await insertAssignedRoute();
+
+  await editBooking(middleBooking, changes);
+
+  expect(await fetchRoute(route)).toMatchObject(expectedRoute);
+});
+
+it('keeps its version when a booking only progresses', async () => {
+  const {route, middleBooking} = await insertAssignedRoute();
+
+  await sendBulkAction('status', [middleBooking], {status: 'in_transit'});
+
+  expect((await fetchRoute(route)).updatedAt).toBe(route.updatedAt.toISOString());
+});
+
+it('estimates the path while routing is unavailable, until it is repaired', async () => {
+  const {route, middleBooking} = await insertAssignedRoute();
+  disableRouting();
+  await sendBulkAction('status', [middleBooking], {status: 'cancelled'});
+  expect(await fetchRoute(route)).toMatchObject({isPathEstimated: true, drivingMinutes: 8});
+
+  await repairRoutes(server.dependencies);
+
+  expect(await fetchRoute(route)).toMatchObject({isPathEstimated: false, drivingMinutes: 5});
+});
