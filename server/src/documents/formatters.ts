@@ -23,3 +23,9 @@ export function formatPhone(number: string): string {
   const format = number.startsWith('+61') ? 'NATIONAL' : 'INTERNATIONAL';
   return parsePhoneNumberFromString(number)?.format(format) ?? number;
 }
+
+/** Splits at the last comma. Text without a comma is all street. */
+export function splitAddress(text: string): {street: string; locality: string} {
+  const [street = text, locality = ''] = text.split(/,\s*(?=[^,]*$)/);
+  return {street, locality};
+}

@@ -66,6 +66,6 @@ export function writeWorkbook<Row>({sheetName, columns, rows}: Workbook<Row>): P
     columns: columns.map(({width}) => ({width})),
     orientation: 'landscape',
     stickyRowsCount: 1,
-    autoFilter: true,
+    autoFilter: {from: {row: 1, column: 1}, to: {row: rows.length + 1, column: columns.length}},
   }).toBuffer();
 }

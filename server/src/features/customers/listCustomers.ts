@@ -8,15 +8,13 @@ import {customerColumns} from './getCustomer.ts';
 import type {Customer, CustomerQuery} from './schemas.ts';
 import {customers} from './tables.ts';
 
-const MIN_PHONE_DIGIT_COUNT = 3;
-
 const sortName = sql`normalize_search_text(${customers.name})`;
 const sortKeySchema = z.tuple([nameSchema, idSchema]);
 
 /** Matches the digits of `text` anywhere in the number, or from its start with the trunk prefix 0. */
 function buildPhoneCondition(text: string): SQL | undefined {
   const digits = text.replaceAll(/\D/g, '');
-  if (/\p{L}/u.test(text) || digits.length < MIN_PHONE_DIGIT_COUNT) {
+  if (/\p{L}/u.test(text) || digits === '') {
     return undefined;
   }
   return or(

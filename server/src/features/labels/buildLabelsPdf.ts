@@ -1,6 +1,12 @@
 import {compact, uniq} from 'es-toolkit';
 import type {Content} from 'pdfmake/interfaces.js';
-import {formatDate, formatMoney, formatPhone, formatQuantity} from '../../documents/formatters.ts';
+import {
+  formatDate,
+  formatMoney,
+  formatPhone,
+  formatQuantity,
+  splitAddress,
+} from '../../documents/formatters.ts';
 import type {PdfDefinition} from '../../documents/renderPdf.ts';
 import {getPrimaryStopKind} from '../bookings/bookingStops.ts';
 import type {JobItem} from '../bookings/fieldSchemas.ts';
@@ -34,19 +40,15 @@ function buildCompanySection({name, phone}: Company): Content[] {
 
 function buildRecipientSection(booking: Booking, company: Company): Content[] {
   const {name, phone} = getParty(booking, company, 'dropoff');
-  const address = booking.dropoffAddress.text;
-  const locality = address
-    .slice(address.lastIndexOf(',') + 1)
-    .trim()
-    .toUpperCase();
+  const {street, locality} = splitAddress(booking.dropoffAddress.text);
   return [
     buildCaption('Deliver to', 57),
     buildTextBox(name, {top: 66, height: 32}, {fontSize: 19, bold: true}),
-    buildTextBox(address, {top: 97, height: 42}, {fontSize: 15}),
-    buildTextBox(formatPhone(phone), {top: 140, height: 16}, {fontSize: 11}),
+    buildTextBox(formatPhone(phone), {top: 98, height: 17}, {fontSize: 12}),
+    buildTextBox(street, {top: 129, height: 31}, {fontSize: 20}),
     buildBar(162, 34),
     buildTextBox(
-      locality,
+      locality.toUpperCase(),
       {top: 167, height: 28},
       {fontSize: 17, bold: true, color: 'white', alignment: 'center'},
     ),

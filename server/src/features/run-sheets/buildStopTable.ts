@@ -1,7 +1,7 @@
 import {compact} from 'es-toolkit';
 import type {Content, Style, TableCell} from 'pdfmake/interfaces.js';
 import {buildText} from '../../documents/buildText.ts';
-import {formatMoney, formatQuantity} from '../../documents/formatters.ts';
+import {formatMoney, formatQuantity, splitAddress} from '../../documents/formatters.ts';
 import {PALETTE} from '../../documents/palette.ts';
 import type {RunSheetRow} from './getRunSheet.ts';
 
@@ -43,9 +43,11 @@ function buildTimeCell({stop, eta}: RunSheetRow): Content[] {
 }
 
 function buildAddressCell({stop, name, otherEnd}: RunSheetRow): Content[] {
+  const {street, locality} = splitAddress(stop.address.text);
   return compact([
     name && buildText(name, EMPHASIS_STYLE),
-    buildText(stop.address.text),
+    buildText(street),
+    buildText(locality),
     otherEnd &&
       buildText(otherEnd, {fontSize: 8, bold: true, color: PALETTE.warningText, marginTop: 2}),
   ]);
