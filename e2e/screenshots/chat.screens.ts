@@ -1,4 +1,4 @@
-import {getVisibleText, openTab, pressButton} from '../support/actions';
+import {getVisibleText, openDrawerEntry, openTab, pressButton} from '../support/actions';
 import {captureScreen} from '../support/captureScreen';
 import {
   attachFile,
@@ -28,6 +28,8 @@ test('inbox and threads', async ({app, context, page}) => {
   await captureScreen(page, 'thread-photo');
   await pressButton(page, 'Open photo');
   await captureScreen(page, 'thread-photo-viewer');
+  await page.mouse.dblclick(160, 420, {delay: 30});
+  await captureScreen(page, 'thread-photo-zoomed');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
 
@@ -56,6 +58,16 @@ test('inbox and threads', async ({app, context, page}) => {
 
 test.describe('on a new installation', () => {
   test.use({dataSet: 'empty'});
+
+  test('website key', async ({app, page}) => {
+    await app.signIn();
+    await openDrawerEntry(page, 'Company details');
+    await pressButton(page, 'Issue key');
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await captureScreen(page, 'website-key-token');
+    await pressButton(page, 'Done');
+    await captureScreen(page, 'website-key-issued');
+  });
 
   test('notification, upload and rejection', async ({api, app, page, server}) => {
     const driverApp = await createDriverApp(api, server.url, {
