@@ -74,6 +74,9 @@ const useStyles = createThemedStyles(colors => ({
   content: {paddingHorizontal: 16, paddingTop: 4, paddingBottom: FLOATING_BUTTON_CLEARANCE},
   skeleton: {marginHorizontal: 16, marginTop: 4},
   row: {
+    // FlashList positions a row to within 1 point, so the rows overlap to leave no gap.
+    marginBottom: -1,
+    paddingBottom: 1,
     paddingHorizontal: 16,
     borderLeftWidth: 1,
     borderRightWidth: 1,
