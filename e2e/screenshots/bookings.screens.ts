@@ -5,14 +5,18 @@ import {getVisibleText, openTab, pressAndHold, pressButton} from '../support/act
 import {getBookingCard} from '../support/bookings';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
+import {createBooking} from '../support/records';
 
 async function dismissSheet(page: Page) {
   await page.mouse.click(160, 8);
   await expect(page.locator('[role=dialog]')).toHaveCount(0);
 }
 
-async function selectSheetOption(page: Page, name: string) {
-  await page.getByRole('dialog').getByRole('radio', {name}).click();
+async function selectSheetOption(page: Page, name: string, role: 'radio' | 'checkbox' = 'radio') {
+  const sheet = page.getByRole('dialog');
+  // A click during the opening animation would scroll the sheet's container.
+  await expect(sheet).toBeInViewport({ratio: 0.98});
+  await sheet.getByRole(role, {name}).click();
 }
 
 test.beforeEach(async ({app, page}) => {
@@ -24,8 +28,8 @@ test.beforeEach(async ({app, page}) => {
 test('list and filters', async ({page}) => {
   await captureScreen(page, 'bookings');
   await pressButton(page, 'Filter bookings');
-  await page.getByRole('checkbox', {name: 'Furniture'}).click();
-  await page.getByRole('checkbox', {name: 'Delivered'}).click();
+  await selectSheetOption(page, 'Furniture', 'checkbox');
+  await selectSheetOption(page, 'Delivered', 'checkbox');
   await captureScreen(page, 'bookings-filters');
   await pressButton(page, /^Show/);
   await captureScreen(page, 'bookings-filtered');
@@ -53,7 +57,7 @@ test('assign', async ({page}) => {
   await captureScreen(page, 'bookings-selection');
   await pressButton(page, 'Select all');
   await pressButton(page, 'Assign');
-  await page.getByRole('dialog').getByRole('radio').nth(1).click();
+  await selectSheetOption(page, "Jack O'Brien");
   await captureScreen(page, 'bookings-assign');
 });
 
@@ -80,6 +84,22 @@ test('pending booking', async ({page}) => {
   await captureScreen(page, 'booking-pending');
   await pressButton(page, 'More actions');
   await captureScreen(page, 'booking-menu');
+});
+
+test('delivered booking', async ({page}) => {
+  await page.getByRole('radio', {name: /^Delivered/}).click();
+  await getBookingCard(page).click();
+  await captureScreen(page, 'booking-delivered');
+});
+
+test('long name, then offline', async ({api, context, page}) => {
+  const customerName = 'Konstantinos Papadopoulos-Featherstonehaugh Interiors Pty Ltd';
+  const {ref} = await createBooking(api, {customerName, windowStart: '05:00'});
+  await expect(getBookingCard(page, ref)).toBeVisible();
+  await context.setOffline(true);
+  await captureScreen(page, 'bookings-offline');
+  await getBookingCard(page, ref).click();
+  await captureScreen(page, 'booking-offline');
 });
 
 test('booking in transit', async ({api, page}) => {

@@ -85,11 +85,13 @@ it('applies the same tab params each time they arrive', async () => {
   await openTab('Dispatch');
   await pressButton('Assign drivers');
   await userEvent.press(await screen.findByRole('radio', {name: 'All 1'}));
+  await pressButton('Close');
   await openTab('Dispatch');
 
   await pressButton('Assign drivers');
 
   expect(await screen.findByRole('radio', {name: 'Pending 1'})).toBeChecked();
+  expect(screen.getByText('0 selected')).toBeOnTheScreen();
 });
 
 it('refetches when the server reports a change', async () => {

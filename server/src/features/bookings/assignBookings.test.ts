@@ -1,11 +1,35 @@
 import {randomUUID} from 'node:crypto';
-import {expect, it} from 'vitest';
+import {drizzle} from 'drizzle-orm/node-postgres';
+import {range} from 'es-toolkit';
+import {expect, it, vi} from 'vitest';
 import {fetchBooking, fetchEvents, sendBulkAction} from '../../../test/bookingRequests.ts';
 import {insertBooking, insertDriver, insertVehicle} from '../../../test/factories.ts';
 import {server, setUpTestServer} from '../../../test/testServer.ts';
+import {assignBookings} from './assignBookings.ts';
 import {FINAL_STATUSES} from './fieldSchemas.ts';
+import {runBulkAction} from './runBulkAction.ts';
 
 setUpTestServer();
+
+async function countAssignmentQueries(bookingCount: number) {
+  const bookings = await Promise.all(range(bookingCount).map(() => insertBooking()));
+  const input = {bookingIds: bookings.map(({id}) => id), driverId: (await insertDriver()).id};
+  const logQuery = vi.fn();
+  const database = drizzle({
+    client: server.database.$client,
+    casing: 'snake_case',
+    logger: {logQuery},
+  });
+  await runBulkAction({...server.dependencies, database}, assignBookings, {
+    actorId: server.admin.id,
+    input,
+  });
+  return logQuery.mock.calls.length;
+}
+
+it('runs as many queries for 20 bookings as for 1', async () => {
+  expect(await countAssignmentQueries(20)).toBe(await countAssignmentQueries(1));
+});
 
 it("gives a pending booking the driver and the driver's vehicle", async () => {
   const {id: driverId} = await insertDriver();

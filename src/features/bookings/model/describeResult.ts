@@ -1,4 +1,4 @@
-import {compact, uniq} from 'es-toolkit';
+import {compact, uniq, upperFirst} from 'es-toolkit';
 import type {Booking, BulkResult} from '@/shared/api/generated/api.schemas';
 import {i18n} from '@/shared/i18n/i18n';
 
@@ -16,6 +16,17 @@ export function describeResult({updatedIds, skipped}: BulkResult): string {
     ...counts,
     reason: i18n.t(`bookings:result.skipReason.${reason}`),
   });
+}
+
+/** Counts each reason, if there are too many for `describeResult` to name. */
+export function describeSkipReasons({skipped}: BulkResult): string | undefined {
+  const summaries = uniq(skipped.map(booking => booking.reason)).map(reason =>
+    i18n.t('bookings:result.reasonCount', {
+      reason: i18n.t(`bookings:result.skipReason.${reason}`),
+      skippedCount: skipped.filter(booking => booking.reason === reason).length,
+    }),
+  );
+  return summaries.length > 1 ? upperFirst(summaries.join(', ')) : undefined;
 }
 
 export function describeRouteRemovals(result: BulkResult, bookings: Booking[]): string | null {

@@ -1,7 +1,12 @@
-import {buildBooking, buildBookingEvent} from '../../../../dev/fake-api/responses/bookings';
+import {
+  buildBooking,
+  buildBookingEvent,
+  buildBulkResult,
+} from '../../../../dev/fake-api/responses/bookings';
 import {describeChange} from './describeChange';
 import {describeEvent} from './describeEvent';
 import {describeProgress} from './describeProgress';
+import {describeSkipReasons} from './describeResult';
 
 it.each([
   ['amount', 4500, 6000, 'Amount changed from $45.00 to $60.00'],
@@ -40,6 +45,18 @@ it.each([
   };
 
   expect(describeProgress(buildBooking({route}))?.message).toBe(expected);
+});
+
+it('counts each of several skip reasons', () => {
+  const result = buildBulkResult({
+    skipped: [
+      {id: 'booking-2', reason: 'already_delivered'},
+      {id: 'booking-3', reason: 'no_driver'},
+      {id: 'booking-4', reason: 'already_delivered'},
+    ],
+  });
+
+  expect(describeSkipReasons(result)).toBe('Already delivered (2), no driver yet (1)');
 });
 
 it('words a late delivery', () => {

@@ -10,7 +10,7 @@ import {DividedRows} from '@/shared/ui/display/DividedRows';
 import {ListRow} from '@/shared/ui/display/ListRow';
 import {Notice} from '@/shared/ui/feedback/Notice';
 import {Sheet} from '@/shared/ui/sheets/Sheet';
-import {describeResult, describeRouteRemovals} from '../model/describeResult';
+import {describeResult, describeRouteRemovals, describeSkipReasons} from '../model/describeResult';
 import type {ActionSheetProps} from '../model/useBookingActions';
 
 interface ResultSheetProps extends Omit<ActionSheetProps, 'onResult'> {
@@ -35,6 +35,7 @@ export function ResultSheet({
       icon={TriangleAlert}
       iconTone="warning"
       title={describeResult(result)}
+      subtitle={describeSkipReasons(result)}
       footer={<Button label={t('common:actions.done')} onPress={onClose} />}>
       {routeRemovals !== null && <Notice tone="information" icon={Route} message={routeRemovals} />}
       <DividedRows>

@@ -121,6 +121,7 @@ export const bookings = {
     updatedOneOffRoute: '{{ref}} updated and taken off its route',
     skipped: '{{updatedCount}} updated, {{skippedCount}} skipped',
     skippedForReason: '{{updatedCount}} updated, {{skippedCount}} skipped: {{reason}}',
+    reasonCount: '{{reason}} ({{skippedCount}})',
     removedFromRoute_one: '{{ref}} was taken off its route',
     removedFromRoute_other: '{{count}} were taken off their routes',
     skipReason: {
