@@ -2,11 +2,11 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {DriverSummary} from '@/shared/api/generated/api.schemas';
-import {getErrorMessage} from '@/shared/api/getErrorMessage';
 import {joinParts} from '@/shared/lib/text';
 import {Avatar} from '@/shared/ui/display/Avatar';
 import {DividedRows} from '@/shared/ui/display/DividedRows';
 import {Notice} from '@/shared/ui/feedback/Notice';
+import {RetryNotice} from '@/shared/ui/feedback/RetryNotice';
 import {RowsSkeleton} from '@/shared/ui/feedback/RowsSkeleton';
 import {OptionRow} from '@/shared/ui/inputs/OptionRow';
 import {searchDrivers} from './searchDrivers';
@@ -35,8 +35,7 @@ export function DriverOptions({
   const {t} = useTranslation(['drivers', 'common']);
   const {data, error, refetch} = useDriverList();
   if (!data && error) {
-    const retryAction = {label: t('common:actions.retry'), onPress: () => void refetch()};
-    return <Notice tone="danger" message={getErrorMessage(error)} action={retryAction} />;
+    return <RetryNotice query={{error, refetch}} />;
   }
   if (!data) {
     return <RowsSkeleton variant="rows" rowCount={4} />;

@@ -16,14 +16,14 @@ import {ThemeCard} from './ThemeCard';
 
 export function SettingsScreen(): ReactElement {
   const {t} = useTranslation('settings');
-  const signOut = useMutation({mutationFn: useSignOut()});
+  const signOutMutation = useMutation({mutationFn: useSignOut()});
   return (
     <Screen title={t('title')}>
       <ScrollContent>
         <AccountCard />
         <SectionLabel isAboveCard label={t('security')} />
         <SecurityCard />
-        <SectionLabel isAboveCard label={t('notifications')} />
+        <SectionLabel isAboveCard label={t('alerts')} />
         <Card variant="rows">
           <NotificationSwitchRow />
         </Card>
@@ -35,8 +35,8 @@ export function SettingsScreen(): ReactElement {
           variant="dangerSecondary"
           icon={LogOut}
           label={t('signOut')}
-          isLoading={signOut.isPending}
-          onPress={signOut.mutate}
+          isLoading={signOutMutation.isPending}
+          onPress={signOutMutation.mutate}
         />
       </ScrollContent>
     </Screen>

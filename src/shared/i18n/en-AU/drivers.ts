@@ -68,7 +68,7 @@ export const drivers = {
     allBookings: 'All bookings',
     allBookingsDescription: 'Past and upcoming',
     vehicle: 'Vehicle',
-    noVehicleDescription: 'Set on the vehicle, under Vehicles',
+    noVehicleDescription: 'Edit a vehicle to give it this driver',
     details: 'Personal and work',
     taxAndPayment: 'Tax and payment',
     notProvided: 'Not provided',

@@ -1,7 +1,7 @@
 export const settings = {
   title: 'Settings',
   security: 'Security',
-  notifications: 'Notifications',
+  alerts: 'Alerts',
   appearance: 'Appearance',
   about: 'About',
   signOut: 'Sign out',
