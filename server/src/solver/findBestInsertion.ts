@@ -1,7 +1,12 @@
-import {measureRoute} from './measureRoute.ts';
+import {difference} from 'es-toolkit';
+import {createPlan} from './plan/createPlan.ts';
 import {getItem} from './plan/getItem.ts';
+import {getStopIndexes, linkVisit} from './plan/route.ts';
+import {linkShipment} from './plan/shipment.ts';
+import {getTotals} from './plan/totals.ts';
 import {MAX_TIME} from './plan/Visit.ts';
 import type {Problem} from './problem.ts';
+import {searchExhaustively} from './search/searchExhaustively.ts';
 
 export interface InsertionRequest {
   jobIndex: number;
@@ -23,37 +28,33 @@ export interface BestInsertion {
 
 /**
  * Returns the insertion that adds the least lateness, then the least driving, or null if the job
- * is unreachable. The other stops keep their order, and the vehicle's load limits are ignored.
+ * is unreachable. The other stops keep their order. Capacity and `maxStopCount` are ignored.
  */
 export function findBestInsertion(
   problem: Problem,
-  request: InsertionRequest,
+  {jobIndex, vehicleIndex, stopIndexes, minPosition = 0}: InsertionRequest,
 ): BestInsertion | null {
-  const {jobIndex, vehicleIndex, stopIndexes, minPosition = 0} = request;
-  const job = getItem(problem.jobs, jobIndex);
-  const added = [job.pickupStopIndex, job.dropoffStopIndex].filter(index => index !== null);
-  const before = measureRoute(problem, vehicleIndex, stopIndexes);
-  let best: BestInsertion | null = null;
-  for (let first = minPosition; first <= stopIndexes.length; first++) {
-    for (let second = first; second <= (added.length > 1 ? stopIndexes.length : first); second++) {
-      const order = stopIndexes
-        .toSpliced(second, 0, ...added.slice(1))
-        .toSpliced(first, 0, getItem(added, 0));
-      const after = measureRoute(problem, vehicleIndex, order);
-      const addedDuration = after.duration - before.duration;
-      const addedLateness = after.lateness - before.lateness;
-      if (
-        addedDuration < MAX_TIME &&
-        (!best || (addedLateness - best.addedLateness || addedDuration - best.addedDuration) < 0)
-      ) {
-        best = {
-          stopIndexes: order,
-          positions: added.map(index => order.indexOf(index)),
-          addedDuration,
-          addedLateness,
-        };
-      }
-    }
+  const plan = createPlan({
+    ...problem,
+    jobs: [{...getItem(problem.jobs, jobIndex), load: undefined, vehicleIndex: undefined}],
+    vehicles: [{...getItem(problem.vehicles, vehicleIndex), maxStopCount: undefined}],
+  });
+  const route = getItem(plan.routes, 0);
+  const visits = stopIndexes.map(stopIndex => getItem(plan.visits, stopIndex));
+  visits.forEach(visit => linkVisit(route, visit, route.end.previous));
+  const {duration, lateness} = getTotals(plan.routes);
+
+  const fixedPredecessor = getItem([route.start, ...visits], minPosition);
+  const best = searchExhaustively(route, [{...getItem(plan.shipments, 0), fixedPredecessor}]);
+  if (!best || best.totals.duration - duration >= MAX_TIME) {
+    return null;
   }
-  return best;
+  best.placements.forEach(linkShipment);
+  const newStopIndexes = getStopIndexes(route);
+  return {
+    stopIndexes: newStopIndexes,
+    positions: difference(newStopIndexes, stopIndexes).map(index => newStopIndexes.indexOf(index)),
+    addedDuration: best.totals.duration - duration,
+    addedLateness: best.totals.lateness - lateness,
+  };
 }

@@ -68,7 +68,7 @@ export interface Problem {
 export interface SolvedRoute {
   vehicleIndex: number;
   stopIndexes: number[];
-  /** Driving time, without service or waiting. */
+  /** Driving time, without service or waiting. An unavoidable leg with no path adds 2^30. */
   duration: number;
   /** Sum of the times by which each service starts after its window. */
   lateness: number;

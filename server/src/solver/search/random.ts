@@ -1,3 +1,5 @@
+import {getItem} from '../plan/getItem.ts';
+
 /** Returns a number in [0, 1). */
 export type Random = () => number;
 
@@ -17,15 +19,15 @@ export function drawInteger(random: Random, limit: number): number {
   return Math.floor(random() * limit);
 }
 
-export function drawItem<Item>(random: Random, items: readonly Item[]): Item | undefined {
-  return items[drawInteger(random, items.length)];
+export function drawItem<Item>(random: Random, items: readonly Item[]): Item {
+  return getItem(items, drawInteger(random, items.length));
 }
 
 export function shuffleItems<Item>(random: Random, items: Item[]): void {
   for (let index = items.length - 1; index > 0; index--) {
     const otherIndex = drawInteger(random, index + 1);
-    const item = items[index] as Item;
-    items[index] = items[otherIndex] as Item;
+    const item = getItem(items, index);
+    items[index] = getItem(items, otherIndex);
     items[otherIndex] = item;
   }
 }
