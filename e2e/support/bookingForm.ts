@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import {DEMO_ADDRESSES} from '../../server/dev/demoAddresses';
-import {pressButton} from './actions';
+import {openTab, pressButton} from './actions';
+import {getBookingCard} from './bookings';
 
 interface BookingEntry {
   customerName: string;
@@ -45,4 +46,11 @@ export async function fillBookingForm(
     await page.getByRole('textbox', {name: 'Price'}).fill(price);
   }
   await pressButton(page, 'Next: Review');
+}
+
+/** Opens the edit form of today's first booking. */
+export async function openEditForm(page: Page) {
+  await openTab(page, 'Bookings');
+  await getBookingCard(page).click();
+  await pressButton(page, 'Edit');
 }

@@ -1,5 +1,5 @@
 import {keepPreviousData, skipToken, useQuery, type UseQueryResult} from '@tanstack/react-query';
-import {uniqBy} from 'es-toolkit';
+import {isSubset, uniqBy} from 'es-toolkit';
 import type {RecentAddress} from '@/shared/api/generated/api.schemas';
 import {listRecentAddresses} from '@/shared/api/generated/booking-editor';
 import {searchPlaces} from '@/shared/api/generated/places';
@@ -15,6 +15,12 @@ interface AddressSuggestions {
   isLoading: boolean;
   hasNoMatch: boolean;
   searchQuery: UseQueryResult;
+}
+
+/** A number must match whole, so that typing 4 King Street does not offer 46 King Street. */
+function matchesAddress(addressText: string, q: string): boolean {
+  const hasEveryNumber = isSubset(addressText.match(/\d+/g) ?? [], q.match(/\d+/g) ?? []);
+  return hasEveryNumber && matchesSearch(addressText, q);
 }
 
 /** Returns the customer's recent addresses that match `text`, followed by search results. */
@@ -34,7 +40,7 @@ export function useAddressSuggestions(text: string, customerId?: string): Addres
   });
 
   const recentAddresses = (recentQuery.data?.items ?? [])
-    .filter(({address}) => matchesSearch(address.text, q))
+    .filter(({address}) => matchesAddress(address.text, q))
     .slice(0, MAX_RECENT_COUNT);
   const results = (searchQuery.data ?? []).map(address => ({address, useCount: 0}));
   const suggestions = uniqBy([...recentAddresses, ...results], ({address}) => address.text);

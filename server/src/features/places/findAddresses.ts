@@ -27,11 +27,11 @@ function listFragments({word, corrections}: SearchTerm): string[] {
 /** Counts the criteria that a street meets. Each criterion is a list of alternative LIKE patterns. */
 function buildScore(terms: SearchTerm[]): SQL {
   const fragments = terms.map(listFragments);
-  const [firstFragments = [], secondFragments = []] = fragments;
+  const [firstFragments = []] = fragments;
   const startsWithFirstWord = firstFragments.map(fragment => `${fragment}%`);
-  const hasWordInStreet = [firstFragments, secondFragments].map(alternatives =>
-    alternatives.map(fragment => `%${fragment}%,%`),
-  );
+  const hasWordInStreet = fragments
+    .slice(0, 2)
+    .map(alternatives => alternatives.map(fragment => `%${fragment}%,%`));
   const hasWord = fragments
     .slice(1)
     .map(alternatives => alternatives.map(fragment => `%${fragment}%`));

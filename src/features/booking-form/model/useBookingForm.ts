@@ -36,8 +36,8 @@ export interface BookingFormModel extends Omit<FormSteps, 'openStep'> {
   /** A failure that no field shows. */
   error: Error | null;
   openStep: (step: Step) => void;
-  save: () => void;
-  reload: () => void;
+  saveBooking: () => void;
+  reloadForm: () => void;
 }
 
 export function useBookingForm(options: BookingFormOptions): BookingFormModel {
@@ -76,7 +76,7 @@ export function useBookingForm(options: BookingFormOptions): BookingFormModel {
       void steps.openStep(step);
       return;
     }
-    newCustomer.save(customer => {
+    newCustomer.saveCustomer(customer => {
       form.setValue('customerId', customer.id, {shouldDirty: true});
       void steps.openStep('addresses');
     });
@@ -92,7 +92,7 @@ export function useBookingForm(options: BookingFormOptions): BookingFormModel {
     }
   }
 
-  async function save(): Promise<void> {
+  async function saveBooking(): Promise<void> {
     if (await steps.validateSteps()) {
       saving.mutate(form.getValues(), {
         onSuccess: openDetail,
@@ -101,7 +101,7 @@ export function useBookingForm(options: BookingFormOptions): BookingFormModel {
     }
   }
 
-  async function reload(): Promise<void> {
+  async function reloadForm(): Promise<void> {
     await reloadBooking();
     saving.reset();
     showToast(t('reloaded'));
@@ -118,7 +118,7 @@ export function useBookingForm(options: BookingFormOptions): BookingFormModel {
     isSaving: saving.isPending || newCustomer.isSaving,
     error: newCustomer.error ?? saving.error,
     openStep,
-    save: () => void save(),
-    reload: () => void reload().catch(showErrorToast),
+    saveBooking: () => void saveBooking(),
+    reloadForm: () => void reloadForm().catch(showErrorToast),
   };
 }

@@ -19,9 +19,9 @@ export interface NewCustomerForm {
   isSaving: boolean;
   error: Error | null;
   /** Prefills the name or phone with `searchText`. */
-  open: (searchText: string) => void;
-  close: () => void;
-  save: (onSaved: (customer: Customer) => void) => void;
+  openForm: (searchText: string) => void;
+  closeForm: () => void;
+  saveCustomer: (onSaved: (customer: Customer) => void) => void;
 }
 
 /** The customer that is created inside the first step. */
@@ -35,18 +35,18 @@ export function useNewCustomer(): NewCustomerForm {
   });
   const {isDirty} = form.formState;
 
-  function open(searchText: string): void {
+  function openForm(searchText: string): void {
     const isPhone = /^[\d\s()+-]+$/.test(searchText);
     form.reset(toCustomerFormValues(isPhone ? {phone: searchText} : {name: searchText}));
     setDraftId(createId());
   }
 
-  function close(): void {
+  function closeForm(): void {
     mutation.reset();
     setDraftId(null);
   }
 
-  function save(onSaved: (customer: Customer) => void): void {
+  function saveCustomer(onSaved: (customer: Customer) => void): void {
     void form.handleSubmit(values =>
       mutation.mutate(
         {...toCustomerInput(values), id: draftId ?? createId()},
@@ -63,5 +63,14 @@ export function useNewCustomer(): NewCustomerForm {
 
   const isOpen = draftId !== null;
   const {isPending: isSaving, error} = mutation;
-  return {form, isOpen, hasChanges: isOpen && isDirty, isSaving, error, open, close, save};
+  return {
+    form,
+    isOpen,
+    hasChanges: isOpen && isDirty,
+    isSaving,
+    error,
+    openForm,
+    closeForm,
+    saveCustomer,
+  };
 }

@@ -42,7 +42,7 @@ export function CustomerStep({
           inputRef={field.ref}
           error={error}
           onSelect={selectCustomer}
-          onCreate={newCustomer.open}
+          onCreate={newCustomer.openForm}
         />
       )}
     </>

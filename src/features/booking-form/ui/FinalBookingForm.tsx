@@ -20,7 +20,7 @@ interface FinalBookingFormProps {
 /** Edits a delivered, failed or cancelled booking. */
 export function FinalBookingForm({booking, model}: FinalBookingFormProps): ReactElement {
   const {t} = useTranslation(['bookingForm', 'bookingTerms']);
-  const {form, isBusiness, error, isSaving, reload, save} = model;
+  const {form, isBusiness, error, isSaving, reloadForm, saveBooking} = model;
   const status = t(`bookingTerms:status.${booking.status}`).toLowerCase();
   return (
     <Screen
@@ -29,8 +29,8 @@ export function FinalBookingForm({booking, model}: FinalBookingFormProps): React
       leading="close"
       footer={
         <>
-          <ErrorNotice error={error} onReload={reload} />
-          <Button label={t('saveChanges')} isLoading={isSaving} onPress={save} />
+          <ErrorNotice error={error} onReload={reloadForm} />
+          <Button label={t('saveChanges')} isLoading={isSaving} onPress={saveBooking} />
         </>
       }>
       <FormContent>

@@ -20,7 +20,7 @@ export function NewCustomerCard({newCustomer}: {newCustomer: NewCustomerForm}): 
         isDestructive: true,
       }));
     if (canClose) {
-      newCustomer.close();
+      newCustomer.closeForm();
     }
   }
 

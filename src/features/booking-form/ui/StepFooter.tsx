@@ -15,7 +15,7 @@ export function StepFooter({model}: {model: BookingFormModel}): ReactElement {
 
   return (
     <>
-      <ErrorNotice error={model.error} onReload={model.reload} />
+      <ErrorNotice error={model.error} onReload={model.reloadForm} />
       <Columns weights={[3, 7]}>
         {previousStep && (
           <Button variant="secondary" label={t('common:actions.back')} onPress={goBack} />
@@ -31,7 +31,7 @@ export function StepFooter({model}: {model: BookingFormModel}): ReactElement {
             label={t(booking ? 'saveChanges' : 'saveBooking')}
             isLoading={isSaving}
             isDisabled={quoteQuery.isLoading}
-            onPress={model.save}
+            onPress={model.saveBooking}
           />
         )}
       </Columns>

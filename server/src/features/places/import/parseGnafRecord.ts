@@ -1,3 +1,5 @@
+import {STATE_NAMES} from '../addressWords.ts';
+
 const REQUIRED_COLUMNS = [
   'NUMBER_FIRST',
   'STREET_NAME',
@@ -36,7 +38,31 @@ function splitLine(line: string): string[] {
 }
 
 function normalizeValue(value: string): string {
-  return value.replaceAll(/[\s"]+/g, ' ').trim();
+  return value
+    .replaceAll(/[\s"]+/g, ' ')
+    .replaceAll('’', "'")
+    .trim();
+}
+
+/** Undoes the formatting of a spreadsheet or data frame, as in 1,205 and 12.0. */
+function removeNumberFormat(text: string): string {
+  return text.replaceAll(/,(?=\d{3}\b)|\.0+$/g, '');
+}
+
+function parsePostcode(text: string): string {
+  // A spreadsheet also removes the leading zero of a Northern Territory postcode.
+  const postcode = removeNumberFormat(text).replace(/^\d{3}$/, '0$&');
+  if (!/^(\d{4})?$/.test(postcode)) {
+    throw new Error(`POSTCODE "${text}" does not have 4 digits`);
+  }
+  return postcode;
+}
+
+function parseState(text: string): string {
+  if (!Object.hasOwn(STATE_NAMES, text.toLowerCase())) {
+    throw new Error(`STATE "${text}" is not a code such as NSW`);
+  }
+  return text;
 }
 
 /** Returns the column names in `line`, or throws if a required one is missing. */
@@ -45,7 +71,7 @@ export function parseGnafHeader(line: string): string[] {
   const missingColumns = REQUIRED_COLUMNS.filter(column => !header.includes(column));
   if (missingColumns.length > 0) {
     throw new Error(
-      `the header lacks ${missingColumns.join(', ')}; expected G-NAF Core as pipe-separated UTF-8`,
+      `expected G-NAF Core as pipe-separated UTF-8, but the header lacks ${missingColumns.join(', ')}`,
     );
   }
   return header;
@@ -83,17 +109,19 @@ export function parseGnafRecord(header: string[], line: string): GnafAddress {
     return degrees;
   }
 
-  const streetNumber = [getText('NUMBER_FIRST'), getText('NUMBER_LAST')].filter(Boolean).join('-');
-  const lotNumber = getText('LOT_NUMBER');
+  const streetNumber = [getText('NUMBER_FIRST'), getText('NUMBER_LAST')]
+    .filter(Boolean)
+    .map(removeNumberFormat)
+    .join('-');
+  const lotNumber = removeNumberFormat(getText('LOT_NUMBER'));
   return {
     street: [
       getRequiredText('STREET_NAME'),
       getText('STREET_TYPE'),
       getText('STREET_SUFFIX'),
       getRequiredText('LOCALITY_NAME'),
-      getRequiredText('STATE'),
-      // A spreadsheet removes the leading zero of a Northern Territory postcode.
-      getText('POSTCODE').replace(/^\d{3}$/, '0$&'),
+      parseState(getText('STATE')),
+      parsePostcode(getText('POSTCODE')),
     ],
     numberLabel: streetNumber || (lotNumber && `LOT ${lotNumber}`),
     lat: getCoordinate('LATITUDE'),
