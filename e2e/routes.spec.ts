@@ -1,3 +1,4 @@
+import type {Locator} from '@playwright/test';
 import type {Booking, Route} from '@/shared/api/generated/api.schemas';
 import {DEMO_ADDRESSES} from '../server/dev/demoAddresses';
 import {getVisibleText, openTab, pressButton} from './support/actions';
@@ -5,6 +6,12 @@ import {expect, test} from './support/fixtures';
 import {getDemoAddress} from './support/host';
 import {createBooking, createDriver, createVehicle, saveCompany} from './support/records';
 import {createRoute, dragStop, openRoute} from './support/routeRecords';
+
+async function isDirectlyAbove(upperRow: Locator, lowerRow: Locator) {
+  const upperBox = (await upperRow.boundingBox())!;
+  const lowerBox = (await lowerRow.boundingBox())!;
+  return Math.abs(upperBox.y + upperBox.height - lowerBox.y) <= 2;
+}
 
 test.beforeEach(({api}) => saveCompany(api));
 
@@ -48,15 +55,13 @@ test('a drop-off dragged above its pickup goes back', async ({api, app, page}) =
   await openRoute(page);
   await pressButton(page, 'Add it');
   const pickupRow = page.getByRole('button', {name: /^1 Linh Nguyen Pickup/});
-  await expect(pickupRow).toBeVisible();
+  const dropoffRow = page.getByRole('button', {name: /^2 Linh Nguyen/});
+  await expect.poll(() => isDirectlyAbove(pickupRow, dropoffRow)).toBe(true);
 
   await dragStop(page, 'Linh Nguyen', 'Linh Nguyen');
 
   await expect(getVisibleText(page, `${booking.ref} must be picked up before`)).toBeVisible();
-  const dropoffRow = page.getByRole('button', {name: /^2 Linh Nguyen/});
-  await expect(async () => {
-    expect((await pickupRow.boundingBox())!.y).toBeLessThan((await dropoffRow.boundingBox())!.y);
-  }).toPass({timeout: 10_000});
+  await expect.poll(() => isDirectlyAbove(pickupRow, dropoffRow)).toBe(true);
 });
 
 test("a dispatcher moves a sick driver's run to another driver", async ({api, app, page}) => {

@@ -15,7 +15,7 @@ export function createRoute(api: ApiClient, bookings: {id: string}[], overrides 
 export async function openRoute(page: Page, cardText: RegExp = /Stops done/) {
   await openTab(page, 'Routes');
   await page.getByRole('button', {name: cardText}).first().click();
-  await expect(page.getByRole('button', {name: 'Export'})).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Expand or shrink the stop list'})).toBeInViewport();
 }
 
 export async function openStopMenu(page: Page, seq: number) {

@@ -1,8 +1,8 @@
 import {isEqual} from 'es-toolkit';
 import type {Route, RouteOptimisation} from '@/shared/api/generated/api.schemas';
 import {i18n} from '@/shared/i18n/i18n';
+import {formatDuration} from '@/shared/lib/formatDuration';
 import {formatDistance} from '@/shared/lib/numbers';
-import {formatMinutes} from './describeStop';
 
 export interface OptimisationResult extends RouteOptimisation {
   previousRoute: Route;
@@ -29,7 +29,7 @@ export function describeOptimisation(result: OptimisationResult): string {
   const hadLiveEtas = previousRoute.stops.some(stop => stop.liveEta !== null);
   const fixedStopCount = hadLiveEtas ? 0 : previousRoute.lateStopCount - route.lateStopCount;
   const distance = formatDistance(Math.abs(savedKm));
-  const duration = formatMinutes(Math.abs(savedMinutes));
+  const duration = formatDuration(Math.abs(savedMinutes));
   const changes = [
     fixedStopCount > 0 && i18n.t('routes:optimisation.fewerLate', {count: fixedStopCount}),
     savedKm > 0 && i18n.t('routes:optimisation.shorter', {distance}),

@@ -11,7 +11,7 @@ export function getRouteTitle(route: Route): string {
 
 export function getRouteSubtitle(route: Route): string {
   return joinParts(
-    formatDate(route.date, 'short'),
+    formatDate(route.date, 'dayMonth'),
     i18n.t('bookingTerms:stopCount', {count: route.stopCount}),
     formatDistance(route.distanceKm),
     formatCompactMoney(route.totalAmount),

@@ -3,6 +3,7 @@ import type {RouteStop} from '@/shared/api/generated/api.schemas';
 import {i18n} from '@/shared/i18n/i18n';
 import {toBusinessTime} from '@/shared/lib/businessTime';
 import {formatWindow} from '@/shared/lib/formatDate';
+import {formatDuration} from '@/shared/lib/formatDuration';
 import {joinParts} from '@/shared/lib/text';
 import type {Tone} from '@/shared/theme/palettes';
 
@@ -13,13 +14,8 @@ interface StopTiming {
   note: string;
 }
 
-export function formatMinutes(minuteCount: number): string {
-  const duration = {hours: Math.floor(minuteCount / 60), minutes: minuteCount % 60};
-  return i18n.t(duration.hours > 0 ? 'routes:duration.hours' : 'routes:duration.minutes', duration);
-}
-
 export function formatLateness({lateMinutes}: Pick<RouteStop, 'lateMinutes'>): string {
-  return i18n.t('routes:stop.late', {duration: formatMinutes(lateMinutes)});
+  return i18n.t('routes:stop.late', {duration: formatDuration(lateMinutes)});
 }
 
 export function formatStopWindow({windowStart, windowEnd}: RouteStop): string {

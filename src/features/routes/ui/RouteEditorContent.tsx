@@ -44,7 +44,7 @@ export function RouteEditorContent({editor}: {editor: RouteEditor}): ReactElemen
       <RouteMap
         route={route}
         stops={stops}
-        focusedStopId={focusedStop?.id}
+        focusedStop={focusedStop}
         bottomInset={Math.round((height * PANEL_HEIGHT_PERCENT) / 100)}
         onStopPress={showStop}
       />

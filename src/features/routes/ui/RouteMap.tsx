@@ -12,7 +12,7 @@ import {getStopLabel, getStopTone} from '../model/describeStop';
 interface RouteMapProps {
   route: Route;
   stops: RouteStop[];
-  focusedStopId: string | undefined;
+  focusedStop: RouteStop | undefined;
   bottomInset: number;
   onStopPress: (stopId: string) => void;
 }
@@ -32,7 +32,7 @@ function createStopMarker(stop: RouteStop, isFocused: boolean): MapMarker {
 export function RouteMap({
   route: {polyline, depotAddress, stopCount, avoidTolls},
   stops,
-  focusedStopId,
+  focusedStop,
   bottomInset,
   onStopPress,
 }: RouteMapProps): ReactElement {
@@ -41,10 +41,13 @@ export function RouteMap({
     () => (polyline ? [{id: 'route', points: decodePolyline(polyline), color}] : []),
     [polyline, color],
   );
-  const markers = useMemo(() => {
-    const stopMarkers = stops.map(stop => createStopMarker(stop, stop.id === focusedStopId));
+  const unfocusedMarkers = useMemo(() => {
+    const stopMarkers = stops.map(stop => createStopMarker(stop, false));
     return depotAddress ? [createDepotMarker(depotAddress), ...stopMarkers] : stopMarkers;
-  }, [stops, focusedStopId, depotAddress]);
+  }, [stops, depotAddress]);
+  const markers = unfocusedMarkers.map(marker =>
+    marker.id === focusedStop?.id ? createStopMarker(focusedStop, true) : marker,
+  );
 
   function handleMarkerPress(markerId: string): void {
     if (stops.some(stop => stop.id === markerId)) {

@@ -1,10 +1,11 @@
 import {useCallback, useDeferredValue, useMemo, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import Sortable, {type SortableGridRenderItem} from 'react-native-sortables';
 import {useRouteSmsStatuses} from '@/entities/sms/useRouteSmsStatuses';
 import type {RouteStop} from '@/shared/api/generated/api.schemas';
 import {useBottomInset} from '@/shared/ui/layout/useBottomInset';
+import {sortStops} from '../model/stopOrder';
 import type {RouteEditor} from '../model/useRouteEditor';
 import {LIST_HEADER_ID, type StopScrolling} from '../model/useStopScrolling';
 import {StopListHeader} from './StopListHeader';
@@ -46,7 +47,10 @@ export function StopList({editor, scrolling}: StopListProps): ReactElement {
   );
 
   return (
-    <Animated.ScrollView ref={scrollViewRef} contentContainerStyle={{paddingBottom}}>
+    <Animated.ScrollView
+      ref={scrollViewRef}
+      style={styles.list}
+      contentContainerStyle={{paddingBottom}}>
       <View onLayout={event => setRowHeight(LIST_HEADER_ID, event.nativeEvent.layout.height)}>
         <StopListHeader route={route} isSaving={editor.pendingTypes.length > 0} />
       </View>
@@ -64,10 +68,14 @@ export function StopList({editor, scrolling}: StopListProps): ReactElement {
         itemExiting={null}
         onDragEnd={({fromIndex, toIndex, indexToKey}) => {
           if (fromIndex !== toIndex) {
-            void edits.reorderStops(indexToKey);
+            void edits.reorderStops(sortStops(stops, indexToKey).map(stop => stop.id));
           }
         }}
       />
     </Animated.ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  list: {marginTop: 4},
+});

@@ -2,12 +2,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Route} from '@/shared/api/generated/api.schemas';
+import {formatDuration} from '@/shared/lib/formatDuration';
 import {joinParts} from '@/shared/lib/text';
 import {useAppNavigation} from '@/shared/navigation/paramLists';
 import {AppText} from '@/shared/ui/AppText';
 import {Tag} from '@/shared/ui/display/Tag';
 import {Notice} from '@/shared/ui/feedback/Notice';
-import {formatMinutes} from '../model/describeStop';
 
 interface StopListHeaderProps {
   route: Route;
@@ -19,7 +19,7 @@ export function StopListHeader({route, isSaving}: StopListHeaderProps): ReactEle
   const navigation = useAppNavigation();
   const schedule = joinParts(
     t(route.depotAddress ? 'editor.leavesDepot' : 'status.starts', {startTime: route.startTime}),
-    t('editor.driving', {duration: formatMinutes(route.drivingMinutes)}),
+    t('editor.driving', {duration: formatDuration(route.drivingMinutes)}),
   );
   return (
     <View style={styles.header}>
@@ -45,7 +45,7 @@ export function StopListHeader({route, isSaving}: StopListHeaderProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  header: {gap: 6, paddingHorizontal: 16, paddingTop: 6},
+  header: {gap: 6, paddingHorizontal: 16, paddingTop: 2},
   summary: {minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: 8},
   schedule: {flex: 1},
 });

@@ -18,7 +18,6 @@ export const routes = {
     distance: 'Distance',
     total: 'Total',
   },
-  duration: {minutes: '{{minutes}} min', hours: '{{hours}} h {{minutes}} min'},
   list: {
     unrouted: '{{count, number}} not on a route',
     freeVehicles_zero: 'No vehicle is free',
