@@ -5,7 +5,7 @@ import {getVisibleText, openTab, pressButton} from './support/actions';
 import {expect, test} from './support/fixtures';
 import {getDemoAddress} from './support/host';
 import {createBooking, createDriver, createVehicle, saveCompany} from './support/records';
-import {createRoute, dragStop, openRoute} from './support/routeRecords';
+import {createRoute, dragStopUp, openRoute} from './support/routeRecords';
 
 async function isDirectlyAbove(upperRow: Locator, lowerRow: Locator) {
   const upperBox = (await upperRow.boundingBox())!;
@@ -36,7 +36,7 @@ test('a dispatcher drags the last stop to the top', async ({api, app, page}) => 
   await app.signIn();
   await openRoute(page);
 
-  await dragStop(page, 'Chloe', 'Amira');
+  await dragStopUp(page, 3, 1);
 
   await expect(page.getByRole('button', {name: 'Stop 1, Chloe'})).toBeVisible();
   await expect(async () => {
@@ -58,7 +58,7 @@ test('a drop-off dragged above its pickup goes back', async ({api, app, page}) =
   const dropoffRow = page.getByRole('button', {name: /^2 Linh Nguyen/});
   await expect.poll(() => isDirectlyAbove(pickupRow, dropoffRow)).toBe(true);
 
-  await dragStop(page, 'Linh Nguyen', 'Linh Nguyen');
+  await dragStopUp(page, 2, 1);
 
   await expect(getVisibleText(page, `${booking.ref} must be picked up before`)).toBeVisible();
   await expect.poll(() => isDirectlyAbove(pickupRow, dropoffRow)).toBe(true);

@@ -1,10 +1,8 @@
 import {expect, type Page} from '@playwright/test';
 import type {Route} from '@/shared/api/generated/api.schemas';
 import {TODAY} from '../../server/dev/e2e-host/startTime';
-import {openTab, pressButton} from './actions';
+import {openTab} from './actions';
 import type {ApiClient} from './apiClient';
-
-const DRAG_ACTIVATION_DELAY_MS = 500;
 
 export function createRoute(api: ApiClient, bookings: {id: string}[], overrides = {}) {
   const bookingIds = bookings.map(booking => booking.id);
@@ -18,18 +16,32 @@ export async function openRoute(page: Page, cardText: RegExp = /Stops done/) {
   await expect(page.getByRole('button', {name: 'Expand or shrink the stop list'})).toBeInViewport();
 }
 
-export async function openStopMenu(page: Page, seq: number) {
-  await pressButton(page, new RegExp(`^${seq} `));
+function getStopRow(page: Page, seq: number) {
+  return page.getByRole('button', {name: new RegExp(`^${seq} `)});
 }
 
-/** Drags the stop of `customerName` onto the row of `targetName`. */
-export async function dragStop(page: Page, customerName: string, targetName: string) {
-  const getHandle = (name: string) => page.getByRole('img', {name: `Drag to move ${name}`});
-  await getHandle(customerName).last().hover();
-  const target = (await getHandle(targetName).first().boundingBox())!;
-  await page.mouse.down();
-  await page.waitForTimeout(DRAG_ACTIVATION_DELAY_MS);
-  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 4, {steps: 20});
-  await page.waitForTimeout(DRAG_ACTIVATION_DELAY_MS);
+export async function openStopMenu(page: Page, seq: number) {
+  await getStopRow(page, seq).click();
+}
+
+/** Drags the stop at `fromSeq` up to `toSeq`. The lifted row grows, and the target row makes room for it. */
+export async function dragStopUp(page: Page, fromSeq: number, toSeq: number) {
+  const getRowBox = async (seq: number) => (await getStopRow(page, seq).boundingBox())!;
+  const handle = getStopRow(page, fromSeq)
+    .locator('..')
+    .getByRole('img', {name: /^Drag to move/});
+  const {width} = await getRowBox(fromSeq);
+  // The list ignores a press until it has measured its rows.
+  await expect(async () => {
+    await page.mouse.up();
+    await handle.hover();
+    await page.mouse.down();
+    await expect
+      .poll(async () => (await getRowBox(fromSeq)).width, {timeout: 3000})
+      .toBeGreaterThan(width);
+  }).toPass();
+  const target = await getRowBox(toSeq);
+  await page.mouse.move(target.x + target.width, target.y + target.height / 2, {steps: 10});
+  await expect.poll(async () => (await getRowBox(toSeq)).y).toBeGreaterThan(target.y);
   await page.mouse.up();
 }

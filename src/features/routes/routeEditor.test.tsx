@@ -48,14 +48,14 @@ it('shows the live ETA and lateness of a stop', async () => {
 });
 
 it('sends a second move with the version that the first one returns', async () => {
-  const firstResponse = Promise.withResolvers();
-  api.setResponse(STOP_ORDER, () => firstResponse.promise);
+  const resolvers: ((route: unknown) => void)[] = [];
+  api.setResponse(STOP_ORDER, () => new Promise(resolve => resolvers.push(resolve)));
   await openEditor();
   await moveStopUp(/3 King Street/);
   await moveStopUp(/3 King Street/);
   expect(getPinLabels()[0]).toBe('Stop 1, Banksia Books');
 
-  await act(() => firstResponse.resolve(buildRoute({updatedAt: NEXT_VERSION})));
+  await act(() => resolvers[0]!(buildRoute({updatedAt: NEXT_VERSION})));
 
   await waitFor(() =>
     expect(api.getRequests(STOP_ORDER)[1]?.body).toEqual({

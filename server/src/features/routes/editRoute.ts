@@ -1,3 +1,4 @@
+import {isEqual} from 'es-toolkit';
 import type {Queryable, Transaction} from '../../db/database.ts';
 import {lockAssignments} from '../../db/lockAssignments.ts';
 import type {Dependencies} from '../../dependencies.ts';
@@ -6,8 +7,9 @@ import {getRoute} from './getRoute.ts';
 import {loadRoute} from './loadRoutes.ts';
 import {recomputeRoute} from './recomputeRoute.ts';
 import {getRouteLegsOrEstimates, limitRoutingTime, requireRouteLegs} from './routeLegs.ts';
-import type {RoutePlan} from './routePlan.ts';
+import {getPathPoints, type RoutePlan} from './routePlan.ts';
 import {assertValidStops} from './routeRules.ts';
+import {saveRoute} from './saveRoute.ts';
 import type {Route} from './schemas.ts';
 
 interface CommitOptions {
@@ -28,14 +30,18 @@ export async function commitRoutePlan(
 ): Promise<Route> {
   const draftPlan = await buildPlan(dependencies.database);
   assertValidStops(draftPlan.stops);
-  const storeLegs = allowsEstimatedPath ? getRouteLegsOrEstimates : requireRouteLegs;
-  await storeLegs(dependencies, draftPlan);
+  const getLegs = allowsEstimatedPath ? getRouteLegsOrEstimates : requireRouteLegs;
+  const legs = await getLegs(dependencies, draftPlan);
 
   return dependencies.database.transaction(async transaction => {
     await lockAssignments(transaction);
     const plan = await buildPlan(transaction);
-    const routingEngine = limitRoutingTime(dependencies.routingEngine);
-    await recomputeRoute(transaction, {...dependencies, routingEngine}, plan);
+    if (isEqual(getPathPoints(plan), getPathPoints(draftPlan))) {
+      await saveRoute(transaction, dependencies, plan, legs);
+    } else {
+      const routingEngine = limitRoutingTime(dependencies.routingEngine);
+      await recomputeRoute(transaction, {...dependencies, routingEngine}, plan);
+    }
     await afterSave?.(transaction, plan);
     return getRoute(transaction, plan.id);
   });

@@ -37,6 +37,7 @@ export function describeOptimisation(result: OptimisationResult): string {
     savedMinutes > 0 && i18n.t('routes:optimisation.quicker', {duration}),
     savedMinutes < 0 && i18n.t('routes:optimisation.slower', {duration}),
   ].filter(Boolean);
-  const outcome = i18n.t(`routes:optimisation.${route.avoidTolls ? 'doneNoTolls' : 'done'}`);
+  const tolledOutcome = previousRoute.avoidTolls ? 'doneWithTolls' : 'done';
+  const outcome = i18n.t(`routes:optimisation.${route.avoidTolls ? 'doneNoTolls' : tolledOutcome}`);
   return changes.length > 0 ? `${outcome}: ${changes.join(', ')}` : outcome;
 }

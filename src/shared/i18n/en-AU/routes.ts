@@ -148,6 +148,7 @@ export const routes = {
   },
   optimisation: {
     done: 'Optimised',
+    doneWithTolls: 'Optimised with tolls allowed',
     doneNoTolls: 'Optimised without tolls',
     unchanged: 'No better order found. The first and last stops stay where they are.',
     fewerLate_one: '{{count}} fewer late stop',
