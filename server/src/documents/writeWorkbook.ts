@@ -15,7 +15,7 @@ export interface WorkbookColumn<Row> {
   getValue: (row: Row) => string | number | null | undefined;
 }
 
-interface Workbook<Row> {
+interface Sheet<Row> {
   /** At most 31 characters, and none of []/\:*? */
   sheetName: string;
   columns: WorkbookColumn<Row>[];
@@ -58,14 +58,16 @@ function buildHeaderCell<Row>({header}: WorkbookColumn<Row>): Cell {
   };
 }
 
-/** Writes an Excel file of one sheet: a frozen header row with filters, then `rows` as typed cells. */
-export function writeWorkbook<Row>({sheetName, columns, rows}: Workbook<Row>): Promise<Buffer> {
-  const dataRows = rows.map(row => columns.map(column => buildCell(column, row)));
-  return writeXlsxFile([columns.map(buildHeaderCell), ...dataRows], {
-    sheet: sheetName,
-    columns: columns.map(({width}) => ({width})),
-    orientation: 'landscape',
-    stickyRowsCount: 1,
-    autoFilter: {from: {row: 1, column: 1}, to: {row: rows.length + 1, column: columns.length}},
-  }).toBuffer();
+/** Writes an Excel file. Each sheet has a frozen header row with filters, then `rows` as typed cells. */
+export function writeWorkbook<Row>(...sheets: Sheet<Row>[]): Promise<Buffer> {
+  return writeXlsxFile(
+    sheets.map(({sheetName, columns, rows}) => ({
+      sheet: sheetName,
+      data: [columns.map(buildHeaderCell), ...rows.map(row => columns.map(column => buildCell(column, row)))],
+      columns: columns.map(({width}) => ({width})),
+      orientation: 'landscape' as const,
+      stickyRowsCount: 1,
+      autoFilter: {from: {row: 1, column: 1}, to: {row: rows.length + 1, column: columns.length}},
+    })),
+  ).toBuffer();
 }

@@ -50,6 +50,10 @@ export function getToday(): string {
   return toBusinessDate(Date.now());
 }
 
+export function isInCurrentYear(date: string): boolean {
+  return date.slice(0, 4) === getToday().slice(0, 4);
+}
+
 /** Parses a YYYY-MM-DD date for calendar arithmetic that the device's time zone cannot affect. */
 export function parseDate(date: string): Dayjs {
   return dayjs.utc(date);

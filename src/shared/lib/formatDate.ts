@@ -11,6 +11,8 @@ const DATE_FORMATS = {
   dayMonthYear: 'D MMM YYYY',
   /** January 2027 */
   monthYear: 'MMMM YYYY',
+  /** Jan */
+  month: 'MMM',
   /** Tue */
   weekday: 'ddd',
   /** 12 */

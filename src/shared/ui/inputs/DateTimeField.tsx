@@ -1,5 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type {ReactElement} from 'react';
+import {isInCurrentYear} from '@/shared/lib/businessTime';
 import {formatDate} from '@/shared/lib/formatDate';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import type {DateTimePickerProps} from '@/shared/services/DateTimePicker';
@@ -31,7 +32,7 @@ export function DateTimeField({
         <SelectField
           {...frameProps}
           icon={CalendarDays}
-          value={formatDate(value, 'long')}
+          value={formatDate(value, isInCurrentYear(value) ? 'long' : 'dayMonthYear')}
           onPress={picker.open}
         />
       ) : (
