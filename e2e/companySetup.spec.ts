@@ -18,19 +18,31 @@ test('a company goes from an empty database to its first business booking', asyn
   await test.step('set the depot', async () => {
     await pressButton(page, /^Set the depot/);
     await chooseSuggestion(page, 'Depot address', DEMO_ADDRESSES.depot);
-    await submitFields(page, {'Company name': 'Harbour City Couriers', Phone: '02 5550 1234'}, 'Save details');
+    await submitFields(
+      page,
+      {'Company name': 'Harbour City Couriers', Phone: '02 5550 1234'},
+      'Save details',
+    );
   });
 
   await test.step('add a rate card', async () => {
     await pressButton(page, /^Add a rate card/);
     await pressButton(page, 'Add rate card');
-    await submitFields(page, {Name: 'Standard', 'Base fee': '20', 'Per km': '$1.50', 'Per item': '5'}, 'Save rate card');
+    await submitFields(
+      page,
+      {Name: 'Standard', 'Base fee': '20', 'Per km': '$1.50', 'Per item': '5'},
+      'Save rate card',
+    );
     await pressButton(page, 'Back');
   });
 
   await test.step('add a vehicle', async () => {
     await pressButton(page, /^Add a vehicle/);
-    await submitFields(page, {Rego: 'cx81lm', Capacity: '18', 'Max weight': '1,500', 'Max stops a day': '20'}, 'Save vehicle');
+    await submitFields(
+      page,
+      {Rego: 'cx81lm', Capacity: '18', 'Max weight': '1,500', 'Max stops a day': '20'},
+      'Save vehicle',
+    );
     await pressButton(page, 'Back');
   });
 
@@ -56,7 +68,11 @@ test('a company goes from an empty database to its first business booking', asyn
   await test.step('issue a dispatcher account', async () => {
     await openDrawerEntry(page, 'Staff');
     await pressButton(page, 'New staff account');
-    await submitFields(page, {'Full name': 'Alex Chen', Email: 'alex@example.com', Password: TEST_PASSWORD}, 'Issue account');
+    await submitFields(
+      page,
+      {'Full name': 'Alex Chen', Email: 'alex@example.com', Password: TEST_PASSWORD},
+      'Issue account',
+    );
     await expect(page.getByRole('button', {name: /Alex Chen.*Dispatcher/})).toBeVisible();
     await pressButton(page, 'Back');
     await openDrawerEntry(page, 'Settings');
@@ -65,7 +81,10 @@ test('a company goes from an empty database to its first business booking', asyn
 
   await app.signIn('alex@example.com');
   await pressButton(page, 'New booking');
-  await fillBookingForm(page, {customerName: 'Banksia Books', dropoff: DEMO_ADDRESSES.tenKmFromDepot});
+  await fillBookingForm(page, {
+    customerName: 'Banksia Books',
+    dropoff: DEMO_ADDRESSES.tenKmFromDepot,
+  });
   await pressButton(page, 'Save booking');
 
   await expect(page.getByRole('heading', {name: 'RB-10001'})).toBeVisible();

@@ -32,7 +32,8 @@ export async function openTab(name: string) {
 
 export async function openDrawerEntry(name: string) {
   await pressButton('Open menu');
-  await userEvent.press(await screen.findByRole('menuitem', {name}));
+  // The drawer reveals itself to accessibility through an animated prop, which Jest does not apply.
+  await userEvent.press(await screen.findByRole('menuitem', {name, includeHiddenElements: true}));
 }
 
 /** Replaces the text of the field labelled `label`. */

@@ -1,9 +1,20 @@
-import {confirmPickerValue, getVisibleText, openDrawerEntry, openTab, pressButton} from '../support/actions';
+import {
+  confirmPickerValue,
+  getVisibleText,
+  openDrawerEntry,
+  openTab,
+  pressButton,
+} from '../support/actions';
 import {getBookingCard, startTransit} from '../support/bookings';
 import {expect, test} from '../support/fixtures';
 import {createBooking, saveCompany} from '../support/records';
 
-test('acceptance check 5: a delivery at 12:20 in a 10:00–12:00 window is reported late', async ({api, app, page, server}) => {
+test('acceptance check 5: a delivery at 12:20 in a 10:00–12:00 window is reported late', async ({
+  api,
+  app,
+  page,
+  server,
+}) => {
   await saveCompany(api);
   const booking = await createBooking(api, {windowStart: '10:00', windowEnd: '12:00'});
   await startTransit(api, booking.id);
@@ -22,5 +33,7 @@ test('acceptance check 5: a delivery at 12:20 in a 10:00–12:00 window is repor
   await openDrawerEntry(page, 'Reports');
   await pressButton(page, /^Delivery time/);
 
-  await expect(page.getByRole('button', {name: "Jack O'Brien, On time 0, Early 0, Late 1"})).toBeVisible();
+  await expect(
+    page.getByRole('button', {name: "Jack O'Brien, On time 0, Early 0, Late 1"}),
+  ).toBeVisible();
 });

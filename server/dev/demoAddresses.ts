@@ -1,7 +1,7 @@
 /** Addresses on the demo map, as they are typed into the address search. */
 export const DEMO_ADDRESSES = {
   depot: '12 Bourke Road, Alexandria',
-  tenKmFromDepot: '4 Lyons Road, Drummoyne',
+  tenKmFromDepot: '7 Lyons Road, Drummoyne',
   /** The fastest road from the depot is the tolled Harbour Bridge. */
   northSydney: '20 Pacific Highway, North Sydney',
   mosman: '91 Military Road, Mosman',

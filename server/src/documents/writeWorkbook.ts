@@ -63,7 +63,10 @@ export function writeWorkbook<Row>(...sheets: Sheet<Row>[]): Promise<Buffer> {
   return writeXlsxFile(
     sheets.map(({sheetName, columns, rows}) => ({
       sheet: sheetName,
-      data: [columns.map(buildHeaderCell), ...rows.map(row => columns.map(column => buildCell(column, row)))],
+      data: [
+        columns.map(buildHeaderCell),
+        ...rows.map(row => columns.map(column => buildCell(column, row))),
+      ],
       columns: columns.map(({width}) => ({width})),
       orientation: 'landscape' as const,
       stickyRowsCount: 1,

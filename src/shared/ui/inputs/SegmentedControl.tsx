@@ -67,7 +67,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   target: {flex: 1, paddingVertical: 4},
   segment: {minHeight: 36, alignItems: 'center', justifyContent: 'center', borderRadius: 10},
-  selected: {backgroundColor: colors.cardBackground, boxShadow: colors.cardShadow},
+  selected: {backgroundColor: colors.selectedSegment, boxShadow: colors.cardShadow},
   errorDot: {
     position: 'absolute',
     top: 3,
