@@ -4,6 +4,7 @@ import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {createBooking, createCustomer, createRateCard, saveCompany} from '../support/records';
 
+test.use({dataSet: 'empty'});
 test.beforeEach(({api}) => saveCompany(api));
 
 test('repricing and a conflict', async ({app, api, page}) => {
