@@ -1,9 +1,7 @@
-import Lock from 'lucide-react-native/icons/lock';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Driver} from '@/shared/api/generated/api.schemas';
 import {Card} from '@/shared/ui/display/Card';
-import {Notice} from '@/shared/ui/feedback/Notice';
 import {SegmentedControl} from '@/shared/ui/inputs/SegmentedControl';
 import {FormContent} from '@/shared/ui/layout/FormContent';
 import {Screen} from '@/shared/ui/layout/Screen';
@@ -12,6 +10,7 @@ import {useDriverForm} from '../model/useDriverForm';
 import {DriverFormFooter} from './DriverFormFooter';
 import {PaymentFields} from './PaymentFields';
 import {PersonalFields} from './PersonalFields';
+import {PrivacyNote} from './PrivacyNote';
 import {TaxFields} from './TaxFields';
 import {WorkFields} from './WorkFields';
 
@@ -44,9 +43,7 @@ export function DriverForm({initialDriver}: {initialDriver: Driver | undefined})
           {tab === 'tax' && <TaxFields form={form} savedDriver={savedDriver} />}
           {tab === 'payment' && <PaymentFields form={form} savedDriver={savedDriver} />}
         </Card>
-        {(tab === 'tax' || tab === 'payment') && (
-          <Notice tone="neutral" icon={Lock} message={t('form.privacy')} />
-        )}
+        {(tab === 'tax' || tab === 'payment') && <PrivacyNote />}
       </FormContent>
     </Screen>
   );
