@@ -4,7 +4,7 @@ import type {CapacityLimit, DriverLoad, VehicleLimits} from './capacitySchemas.t
 /** Sums are rounded so that floating-point error cannot put an exact fit over the limit. */
 const LOAD_PRECISION = 6;
 
-/** An unfinished booking, with the positions of its stops if it is on a route. */
+/** A booking's goods, with the positions of its stops if it is on a route. */
 export interface Cargo {
   volumeM3: number;
   weightKg: number;

@@ -99,6 +99,21 @@ it.each([
   },
 );
 
+it.each([
+  ['assigned', 8],
+  ['delivered', 1],
+] as const)(
+  'with the last stop %s, finds a peak of %i m³ after a finished collection',
+  async (status, expected) => {
+    await insertTestRoute([
+      await insertCargo(6, {driverId, kind: 'collection', status: 'delivered'}),
+      await insertCargo(1, {driverId, status}),
+    ]);
+
+    expect((await fetchLoad([await insertCargo(1)])).peakVolumeM3).toBe(expected);
+  },
+);
+
 it('counts a booking that the driver already has once', async () => {
   const booking = await insertCargo(6, {driverId});
 

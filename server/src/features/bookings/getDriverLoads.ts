@@ -1,6 +1,6 @@
 import {and, count, eq, inArray, isNotNull, or, sql, type SQL} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
-import {groupBy, union, uniq} from 'es-toolkit';
+import {groupBy, partition, union, uniq} from 'es-toolkit';
 import type {Queryable} from '../../db/database.ts';
 import {routes, routeStops} from '../routes/tables.ts';
 import {calculateLoad, getExceededLimits, type Cargo, type RouteSize} from './calculateLoad.ts';
@@ -22,18 +22,22 @@ interface DayRecord {
   driverId: string | null;
 }
 
+type DayCargo = DayRecord & Cargo & {isUnfinished: boolean};
 type DayRoute = DayRecord & RouteSize & {unfinishedBookingCount: number};
 
 const isUnfinished = inArray(bookings.status, UNFINISHED_STATUSES);
 
-function listCargo(database: Queryable, condition?: SQL): Promise<(DayRecord & Cargo)[]> {
+/** Returns the unfinished bookings, and the collections that a route has already picked up. */
+function listCargo(database: Queryable, condition?: SQL): Promise<DayCargo[]> {
   const pickup = alias(routeStops, 'pickup');
   const dropoff = alias(routeStops, 'dropoff');
+  const isCollected = and(eq(bookings.kind, 'collection'), eq(bookings.status, 'delivered'));
   return database
     .select({
       id: bookings.id,
       date: bookings.deliveryDate,
       driverId: bookings.driverId,
+      isUnfinished: sql<boolean>`${isUnfinished}`,
       volumeM3: bookings.totalVolumeM3,
       weightKg: bookings.totalWeightKg,
       routeId: sql<string | null>`coalesce(${pickup.routeId}, ${dropoff.routeId})`,
@@ -43,7 +47,7 @@ function listCargo(database: Queryable, condition?: SQL): Promise<(DayRecord & C
     .from(bookings)
     .leftJoin(pickup, and(eq(pickup.bookingId, bookings.id), eq(pickup.kind, 'pickup')))
     .leftJoin(dropoff, and(eq(dropoff.bookingId, bookings.id), eq(dropoff.kind, 'dropoff')))
-    .where(and(isUnfinished, condition));
+    .where(and(or(isUnfinished, and(isCollected, isNotNull(pickup.id))), condition));
 }
 
 function listRoutes(database: Queryable, dates: string[]): Promise<DayRoute[]> {
@@ -82,12 +86,16 @@ export async function getDriverLoads(
   );
 
   const getKey = (record: Omit<DayRecord, 'id'>): string => `${record.date}/${record.driverId}`;
-  const cargoByKey = groupBy(dayCargo, getKey);
+  const [unfinishedCargo, collectedCargo] = partition(dayCargo, cargo => cargo.isUnfinished);
+  const cargoByKey = groupBy(unfinishedCargo, getKey);
+  const collectedCargoByKey = groupBy(collectedCargo, getKey);
   const routesByKey = groupBy(dayRoutes, getKey);
   const addedIds = new Set(addedBookingIds);
 
   return uniqueDates.flatMap(date => {
-    const addedCargo = dayCargo.filter(cargo => cargo.date === date && addedIds.has(cargo.id));
+    const addedCargo = unfinishedCargo.filter(
+      cargo => cargo.date === date && addedIds.has(cargo.id),
+    );
     const sourceRoutes = dayRoutes.filter(({id}) => addedCargo.some(cargo => cargo.routeId === id));
 
     return drivers.map(({id, vehicle}) => {
@@ -99,7 +107,14 @@ export async function getDriverLoads(
           driverCargo.filter(cargo => cargo.routeId === route.id).length ===
           route.unfinishedBookingCount,
       );
-      const load = calculateLoad(driverCargo, union(routesByKey[key] ?? [], movedRoutes));
+      // A collection stays aboard until its route is finished.
+      const carriedCargo = (collectedCargoByKey[key] ?? []).filter(({routeId}) =>
+        driverCargo.some(cargo => cargo.routeId === routeId),
+      );
+      const load = calculateLoad(
+        [...driverCargo, ...carriedCargo],
+        union(routesByKey[key] ?? [], movedRoutes),
+      );
       const exceededLimits = vehicle ? getExceededLimits(load, vehicle) : [];
       return {driverId: id, date, vehicle, ...load, exceededLimits};
     });

@@ -6,7 +6,7 @@ import {MAX_COUNTED_MATCHES, type BookingListQuery} from './listSchemas.ts';
 import {buildSearchCondition} from './searchCondition.ts';
 import {bookings, bookingSearch} from './tables.ts';
 
-const SCANNED_ROW_COUNT = 10_000;
+const SCANNED_ROW_COUNT = 20_000;
 
 type SearchQuery = BookingListQuery & {q: string};
 
