@@ -28,6 +28,7 @@ test('acceptance check 5: a delivery at 12:20 in a 10:00–12:00 window is repor
   await pressButton(page, /^Delivered at/);
   await confirmPickerValue(page, '12:20');
   await pressButton(page, 'Mark delivered');
+  await pressButton(page, 'Confirm');
   await expect(getVisibleText(page, 'Delivered 12:20, 20 min after the window')).toBeVisible();
   await pressButton(page, 'Back');
   await openDrawerEntry(page, 'Reports');

@@ -6,6 +6,7 @@ CREATE TYPE "public"."failed_reason" AS ENUM('customer_absent', 'wrong_address',
 CREATE TYPE "public"."job_type" AS ENUM('parcel', 'furniture', 'removal', 'pallet');--> statement-breakpoint
 CREATE TYPE "public"."payment_type" AS ENUM('prepaid', 'cod', 'account');--> statement-breakpoint
 CREATE TYPE "public"."participant_type" AS ENUM('driver', 'staff', 'customer');--> statement-breakpoint
+CREATE TYPE "public"."day_plan_status" AS ENUM('running', 'ready', 'failed', 'applied');--> statement-breakpoint
 CREATE TYPE "public"."employment_type" AS ENUM('full_time', 'part_time', 'casual', 'contractor');--> statement-breakpoint
 CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."stop_kind" AS ENUM('pickup', 'dropoff');--> statement-breakpoint
@@ -163,6 +164,16 @@ CREATE TABLE "customers" (
 	"rate_card_id" uuid,
 	"search_text" text GENERATED ALWAYS AS (normalize_search_text(name || ' ' || coalesce(email, ''))) STORED NOT NULL,
 	CONSTRAINT "customers_business_rate_card" CHECK (not "customers"."is_business" or "customers"."rate_card_id" is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "day_plans" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"date" date NOT NULL,
+	"status" "day_plan_status" DEFAULT 'running' NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"error_code" text,
+	"preview" jsonb
 );
 --> statement-breakpoint
 CREATE TABLE "driver_presence" (

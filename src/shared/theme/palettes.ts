@@ -18,6 +18,7 @@ const brandColors = {
   onBadge: '#FFFFFF',
   switchThumb: '#FFFFFF',
   scrim: '#000000',
+  focusRing: 'rgba(98, 198, 218, 0.22)',
 };
 
 const lightPalette = {

@@ -1,5 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Tone} from '@/shared/theme/palettes';
 import {useColors} from '@/shared/theme/useTheme';
@@ -12,6 +12,7 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: ButtonProps;
+  children?: ReactNode;
 }
 
 export function EmptyState({
@@ -20,6 +21,7 @@ export function EmptyState({
   title,
   message,
   action,
+  children,
 }: EmptyStateProps): ReactElement {
   const {fill, text} = useColors().tones[tone];
   return (
@@ -33,6 +35,7 @@ export function EmptyState({
       <AppText color="textSecondary" style={styles.text}>
         {message}
       </AppText>
+      {children}
       {action && <Button {...action} style={styles.action} />}
     </View>
   );

@@ -14,6 +14,6 @@ export const useFieldStyles = createThemedStyles(colors => ({
     backgroundColor: colors.cardBackground,
   },
   compact: {minHeight: 44, borderRadius: 14},
-  focused: {borderColor: colors.primary, boxShadow: `0 0 0 3px ${colors.primaryContainer}`},
+  focused: {borderColor: colors.primary, boxShadow: `0 0 0 3px ${colors.focusRing}`},
   invalid: {borderColor: colors.tones.danger.text},
 }));
