@@ -3,7 +3,6 @@ import type {Database, Transaction} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {requireRecord} from '../../http/commonErrors.ts';
 import {
-  bulkStatusSchema,
   type BulkStatusInput,
   type ChangeResult,
 } from '../bookings/bulkSchemas.ts';

@@ -61,6 +61,7 @@ it.each(['1799711940', '1799711940000', '2027-01-12T10:59:00+11:00', '2027-01-11
 it.each<Record<string, string | number>>([
   {lat: 0, lon: 0},
   {lat: 91},
+  {lat: 1e-200},
   {lon: 'east'},
   {lon: ''},
   {timestamp: 'yesterday'},
@@ -148,4 +149,12 @@ it('keeps the token out of the log', async () => {
   await server.anonymousApi.get('/tracking/osmand').query({id: tracker.token}).expect(200);
 
   expect(server.logLines.join('')).not.toContain(tracker.token);
+});
+
+it('authenticates each of concurrent pings separately', async () => {
+  const tokens = [tracker.token, 'unknown', tracker.token, 'unknown'];
+
+  const responses = await Promise.all(tokens.map(id => tracker.sendPing(1, {id})));
+
+  expect(responses.map(response => response.status)).toEqual([200, 401, 200, 401]);
 });
