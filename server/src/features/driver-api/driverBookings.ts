@@ -2,10 +2,7 @@ import {and, asc, eq} from 'drizzle-orm';
 import type {Database, Transaction} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {requireRecord} from '../../http/commonErrors.ts';
-import {
-  type BulkStatusInput,
-  type ChangeResult,
-} from '../bookings/bulkSchemas.ts';
+import {type BulkStatusInput, type ChangeResult} from '../bookings/bulkSchemas.ts';
 import {changeBookingStatus} from '../bookings/changeBookingStatus.ts';
 import {getBooking, getBookings} from '../bookings/getBooking.ts';
 import type {ChangeContext} from '../bookings/insertBookingEvents.ts';

@@ -8,7 +8,12 @@ it('combines the items that arrive during a run', async () => {
 });
 
 it('runs the next batch after a failed one', async () => {
-  const addItem = createBatcher(vi.fn().mockRejectedValueOnce(new Error('Connection lost')).mockResolvedValue('saved'));
+  const addItem = createBatcher(
+    vi.fn().mockRejectedValueOnce(new Error('Connection lost')).mockResolvedValue('saved'),
+  );
 
-  expect(await Promise.allSettled([addItem(1), addItem(2)])).toMatchObject([{status: 'rejected'}, {value: 'saved'}]);
+  expect(await Promise.allSettled([addItem(1), addItem(2)])).toMatchObject([
+    {status: 'rejected'},
+    {value: 'saved'},
+  ]);
 });

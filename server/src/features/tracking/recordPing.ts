@@ -30,12 +30,19 @@ async function recordPingRows(database: Database, pingRows: PingRow[]): Promise<
 }
 
 /** Stores a valid `report` and ignores an invalid one. Throws 401 for an unknown token. */
-export async function recordPing({database, clock}: Dependencies, report: TrackerReport): Promise<void> {
-  const recordPingRow = batchersByDatabase.get(database) ?? createBatcher(rows => recordPingRows(database, rows));
+export async function recordPing(
+  {database, clock}: Dependencies,
+  report: TrackerReport,
+): Promise<void> {
+  const recordPingRow =
+    batchersByDatabase.get(database) ?? createBatcher(rows => recordPingRows(database, rows));
   batchersByDatabase.set(database, recordPingRow);
 
   const tokenHash = hashToken(report.token);
-  const authenticatedHashes = await recordPingRow({tokenHash, ...validateReport(report, clock.now())});
+  const authenticatedHashes = await recordPingRow({
+    tokenHash,
+    ...validateReport(report, clock.now()),
+  });
   if (!authenticatedHashes.has(tokenHash)) {
     throw commonErrors.create('unauthenticated', 'The tracker token in id is missing or revoked');
   }

@@ -33,7 +33,8 @@ export function validateReport(report: TrackerReport, now: Date): Ping | null {
   const ageMs = now.getTime() - at.getTime();
   const hasValidTime = ageMs >= -MAX_CLOCK_SKEW_MS && ageMs <= MAX_AGE_MS;
   const hasValidPosition = isValidCoordinate(lat, 90) && isValidCoordinate(lng, 180);
-  const isHeartbeat = (report.lat === undefined && report.lng === undefined) || accuracyMetres > MAX_ACCURACY_METRES;
+  const isHeartbeat =
+    (report.lat === undefined && report.lng === undefined) || accuracyMetres > MAX_ACCURACY_METRES;
   if (!hasValidTime || !(isHeartbeat || hasValidPosition)) {
     return null;
   }
