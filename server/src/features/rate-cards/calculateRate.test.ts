@@ -37,8 +37,8 @@ it('rounds once, so 4.5 cents rounds down', () => {
   expect(calculateRate({...standardTerms, perKm: 45}, 0.1, 1)).toBe(2500);
 });
 
-it('returns the multiple of 10 cents that is nearest to the formula', () => {
-  fc.assert(
+it('returns the multiple of 10 cents that is nearest to the formula', async () => {
+  await fc.assert(
     fc.property(rateInput, ({terms, distanceTenths, itemCount}) => {
       const {baseFee, perKm, perItem, minCharge} = terms;
       const subtotal = baseFee + (perKm * distanceTenths) / 10 + perItem * itemCount;
@@ -54,8 +54,8 @@ it('returns the multiple of 10 cents that is nearest to the formula', () => {
   );
 });
 
-it('has a breakdown that leaves at most 5 cents to rounding', () => {
-  fc.assert(
+it('has a breakdown that leaves at most 5 cents to rounding', async () => {
+  await fc.assert(
     fc.property(rateInput, ({terms, distanceTenths, itemCount}) => {
       const {rounding} = buildRateBreakdown(terms, distanceTenths / 10, itemCount);
 
