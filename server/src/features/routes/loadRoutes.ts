@@ -12,6 +12,7 @@ import type {Route} from './schemas.ts';
 import {routes, routeStops} from './tables.ts';
 
 const jockeys = alias(drivers, 'jockeys');
+const customerColumns = {customerName: customers.name, customerPhone: customers.phone};
 
 export type StoredStop = typeof routeStops.$inferSelect & {booking: StopBooking | null};
 
@@ -24,28 +25,29 @@ export async function loadStopBookings(
   bookingIds: string[],
 ): Promise<Map<string, StopBooking>> {
   const rows = await database
-    .select({
-      ...getTableColumns(bookings),
-      customerName: customers.name,
-      customerPhone: customers.phone,
-    })
+    .select({...getTableColumns(bookings), ...customerColumns})
     .from(bookings)
     .innerJoin(customers, eq(customers.id, bookings.customerId))
     .where(inArray(bookings.id, bookingIds));
   return new Map(rows.map(row => [row.id, row]));
 }
 
+/** The two stops of a booking share one `booking` object. */
 async function loadStops(database: Queryable, routeIds: string[]): Promise<StoredStop[]> {
   const rows = await database
-    .select()
+    .select({stop: routeStops, booking: bookings, customer: customerColumns})
     .from(routeStops)
+    .leftJoin(bookings, eq(bookings.id, routeStops.bookingId))
+    .leftJoin(customers, eq(customers.id, bookings.customerId))
     .where(inArray(routeStops.routeId, routeIds))
     .orderBy(routeStops.seq);
-  const bookingsById = await loadStopBookings(
-    database,
-    rows.flatMap(row => row.bookingId ?? []),
+  const bookingsById = new Map(
+    rows.map(({stop, booking, customer}) => [
+      stop.bookingId,
+      booking && customer && {...booking, ...customer},
+    ]),
   );
-  return rows.map(row => ({...row, booking: bookingsById.get(row.bookingId ?? '') ?? null}));
+  return rows.map(({stop}) => ({...stop, booking: bookingsById.get(stop.bookingId) ?? null}));
 }
 
 /** Returns the routes in order of start time. The query count does not depend on `routeIds`. */

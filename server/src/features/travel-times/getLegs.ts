@@ -1,4 +1,3 @@
-import {and, eq, gt, sql} from 'drizzle-orm';
 import {zip} from 'es-toolkit';
 import {
   RoutingError,
@@ -9,9 +8,8 @@ import {
 import type {Queryable} from '../../db/database.ts';
 import type {Clock} from '../../lib/clock.ts';
 import type {Coordinates} from '../../lib/geo.ts';
-import {getExpiry} from './expiry.ts';
 import {toPointKey} from './pointKey.ts';
-import {roadLegs} from './tables.ts';
+import {readLegs, writeLegs, type KeyPair} from './storedLegs.ts';
 
 const EMPTY_LEG: Leg = {distanceMetres: 0, durationSeconds: 0, polyline: ''};
 
@@ -21,40 +19,14 @@ export interface LegDependencies {
   clock: Clock;
 }
 
-interface PointPair {
+export interface LegResult {
   from: Coordinates;
   to: Coordinates;
-  fromKey: string;
-  toKey: string;
-}
-
-export interface LegResult extends PointPair {
   leg: Leg | RoutingError;
 }
 
-function toPairKey({fromKey, toKey}: Pick<PointPair, 'fromKey' | 'toKey'>): string {
+function toPairKey({fromKey, toKey}: KeyPair): string {
   return `${fromKey} ${toKey}`;
-}
-
-async function readStoredLegs(
-  {database, clock}: LegDependencies,
-  pairs: PointPair[],
-  {avoidTolls}: RoutingOptions,
-): Promise<Map<string, Leg>> {
-  const fromKeys = sql.param(pairs.map(pair => pair.fromKey));
-  const toKeys = sql.param(pairs.map(pair => pair.toKey));
-  const {fromKey, toKey, distanceMetres, durationSeconds, polyline} = roadLegs;
-  const rows = await database
-    .select({fromKey, toKey, leg: {distanceMetres, durationSeconds, polyline}})
-    .from(roadLegs)
-    .where(
-      and(
-        sql`(${fromKey}, ${toKey}) in (select * from unnest(${fromKeys}::text[], ${toKeys}::text[]))`,
-        eq(roadLegs.avoidTolls, avoidTolls),
-        gt(roadLegs.expiresAt, clock.now()),
-      ),
-    );
-  return new Map(rows.map(row => [toPairKey(row), row.leg]));
 }
 
 function requireRoutingError(error: unknown): RoutingError {
@@ -66,18 +38,18 @@ function requireRoutingError(error: unknown): RoutingError {
 
 /** Returns the leg, or the failure, between each two consecutive `points`. Only missing legs are computed. */
 export async function getLegResults(
-  dependencies: LegDependencies,
+  {database, routingEngine, clock}: LegDependencies,
   points: Coordinates[],
   {avoidTolls}: RoutingOptions,
 ): Promise<LegResult[]> {
-  const {database, routingEngine, clock} = dependencies;
   const pairs = zip(points.slice(0, -1), points.slice(1)).map(([from, to]) => ({
     from,
     to,
     fromKey: toPointKey(from),
     toKey: toPointKey(to),
   }));
-  const storedLegs = await readStoredLegs(dependencies, pairs, {avoidTolls});
+  const rows = await readLegs(database, pairs, {avoidTolls}, clock.now());
+  const storedLegs = new Map(rows.map(row => [toPairKey(row), row.leg]));
 
   const results = await Promise.all(
     pairs.map(async pair => {
@@ -89,19 +61,10 @@ export async function getLegResults(
     }),
   );
 
-  // One row per statement: a multi-row upsert could deadlock with a transaction that stores the same legs.
-  for (const {fromKey, toKey, leg, isNew} of results) {
-    if (isNew && !(leg instanceof RoutingError)) {
-      const values = {fromKey, toKey, avoidTolls, ...leg, expiresAt: getExpiry(clock.now())};
-      await database
-        .insert(roadLegs)
-        .values(values)
-        .onConflictDoUpdate({
-          target: [roadLegs.fromKey, roadLegs.avoidTolls, roadLegs.toKey],
-          set: values,
-        });
-    }
-  }
+  const newLegs = results.flatMap(({leg, isNew, ...pair}) =>
+    isNew && !(leg instanceof RoutingError) ? {...pair, leg} : [],
+  );
+  await writeLegs(database, newLegs, {avoidTolls}, clock.now());
   return results;
 }
 

@@ -92,3 +92,9 @@ it('computes only the legs that are not stored', async () => {
   expect(legs.map(leg => leg.distanceMetres)).toEqual([1000, 2000, 3000]);
   expect(getLeg).toHaveBeenCalledOnce();
 });
+
+it('stores a leg that a path repeats', async () => {
+  const legs = await getLegs(server.dependencies, buildPoints([1, 2, 1, 2]), withTolls);
+
+  expect(legs.map(leg => leg.distanceMetres)).toEqual([1000, 1000, 1000]);
+});
