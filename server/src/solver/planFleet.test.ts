@@ -3,7 +3,7 @@ import {describe, expect, it} from 'vitest';
 import {buildProblem} from '../../test/solver/buildProblem.ts';
 import {findViolations} from '../../test/solver/findViolations.ts';
 import {generateFleetProblem} from '../../test/solver/problemArbitraries.ts';
-import {solve} from './solve.ts';
+import {solveProblem} from './solveProblem.ts';
 
 const OBJECTIVE = 'vehicles_then_duration';
 
@@ -12,20 +12,20 @@ function buildLoad(volume: number) {
 }
 
 describe('planning a fleet', () => {
-  it('breaks no constraint and loses no job', () => {
+  it('breaks no constraint and loses no job', async () => {
     const property = fc.property(generateFleetProblem(), problem => {
-      expect(findViolations(problem, solve(problem))).toEqual([]);
+      expect(findViolations(problem, solveProblem(problem))).toEqual([]);
     });
 
-    fc.assert(property, {seed: 1, numRuns: 100});
+    await fc.assert(property, {seed: 1, numRuns: 100});
   });
 
-  it('returns the same plan for the same problem', () => {
+  it('returns the same plan for the same problem', async () => {
     const property = fc.property(generateFleetProblem(), problem => {
-      expect(solve(problem)).toEqual(solve(problem));
+      expect(solveProblem(problem)).toEqual(solveProblem(problem));
     });
 
-    fc.assert(property, {seed: 1, numRuns: 10});
+    await fc.assert(property, {seed: 1, numRuns: 10});
   });
 
   it.each([
@@ -37,14 +37,14 @@ describe('planning a fleet', () => {
       const vehicle = {startLocationIndex: 10};
       const problem = buildProblem(objective, [{to: 5}, {to: 15}], [vehicle, vehicle]);
 
-      expect(solve(problem).routes.map(route => route.duration)).toEqual(expectedDurations);
+      expect(solveProblem(problem).routes.map(route => route.duration)).toEqual(expectedDurations);
     },
   );
 
   it('uses another vehicle rather than leave a job unplanned', () => {
     const problem = buildProblem(OBJECTIVE, [{to: 1}, {to: 20}], Array(2).fill({maxStopCount: 1}));
 
-    expect(solve(problem).unplannedJobIndexes).toEqual([]);
+    expect(solveProblem(problem).unplannedJobIndexes).toEqual([]);
   });
 
   it('plans two distant small jobs rather than one near large job', () => {
@@ -54,7 +54,7 @@ describe('planning a fleet', () => {
       {to: 20, load: buildLoad(1)},
     ];
 
-    const solution = solve(buildProblem(OBJECTIVE, jobs, [{capacity: buildLoad(2)}]));
+    const solution = solveProblem(buildProblem(OBJECTIVE, jobs, [{capacity: buildLoad(2)}]));
 
     expect(solution.unplannedJobIndexes).toEqual([0]);
   });
@@ -63,7 +63,7 @@ describe('planning a fleet', () => {
     const jobs = Array.from({length: 18}, (_value, to) => ({to, load: buildLoad(1)}));
     const vehicles = [6, 6, 12, 18, 6, 12].map(volume => ({capacity: buildLoad(volume)}));
 
-    expect(solve(buildProblem(OBJECTIVE, jobs, vehicles)).routes).toMatchObject([
+    expect(solveProblem(buildProblem(OBJECTIVE, jobs, vehicles)).routes).toMatchObject([
       {vehicleIndex: 3},
     ]);
   });
@@ -75,7 +75,7 @@ describe('planning a fleet', () => {
       [{}, {}, {}],
     );
 
-    expect(solve(problem).routes).toMatchObject([{vehicleIndex: 2, stopIndexes: [0, 1, 2]}]);
+    expect(solveProblem(problem).routes).toMatchObject([{vehicleIndex: 2, stopIndexes: [0, 1, 2]}]);
   });
 
   it('delivers first to make room for a collection', () => {
@@ -89,13 +89,13 @@ describe('planning a fleet', () => {
       [{capacity: load}],
     );
 
-    expect(solve(problem).routes).toMatchObject([{stopIndexes: [1, 0]}]);
+    expect(solveProblem(problem).routes).toMatchObject([{stopIndexes: [1, 0]}]);
   });
 
   it('fills a vehicle exactly with fractional loads', () => {
     const jobs = [0.1, 0.2].map(volume => ({to: 1, load: buildLoad(volume)}));
 
-    const solution = solve(buildProblem(OBJECTIVE, jobs, [{capacity: buildLoad(0.3)}]));
+    const solution = solveProblem(buildProblem(OBJECTIVE, jobs, [{capacity: buildLoad(0.3)}]));
 
     expect(solution.unplannedJobIndexes).toEqual([]);
   });
@@ -103,18 +103,20 @@ describe('planning a fleet', () => {
   it('leaves a job unplanned if its service would end after the shift', () => {
     const jobs = [{to: 1}, {to: 2, stop: {serviceDuration: 61}}];
 
-    expect(solve(buildProblem(OBJECTIVE, jobs, [{endTime: 180}])).unplannedJobIndexes).toEqual([1]);
+    expect(
+      solveProblem(buildProblem(OBJECTIVE, jobs, [{endTime: 180}])).unplannedJobIndexes,
+    ).toEqual([1]);
   });
 
   it('leaves an unreachable job unplanned', () => {
     const problem = buildProblem(OBJECTIVE, [{to: 1}, {from: 2, to: 3}]);
     problem.durations = problem.durations.map(row => row.with(3, null));
 
-    expect(solve(problem).unplannedJobIndexes).toEqual([1]);
+    expect(solveProblem(problem).unplannedJobIndexes).toEqual([1]);
   });
 
   it('leaves every job unplanned if there is no vehicle', () => {
-    expect(solve(buildProblem(OBJECTIVE, [{to: 1}], []))).toEqual({
+    expect(solveProblem(buildProblem(OBJECTIVE, [{to: 1}], []))).toEqual({
       routes: [],
       unplannedJobIndexes: [0],
     });

@@ -4,7 +4,7 @@ import {buildProblem} from '../../test/solver/buildProblem.ts';
 import {generateRouteProblem} from '../../test/solver/problemArbitraries.ts';
 import {compareCosts, isValidOrder, simulateRoute} from '../../test/solver/simulateRoute.ts';
 import type {Problem} from './problem.ts';
-import {solve} from './solve.ts';
+import {solveProblem} from './solveProblem.ts';
 
 const OBJECTIVE = 'lateness_then_duration';
 
@@ -25,15 +25,15 @@ function findOptimalCost(problem: Problem) {
 }
 
 function solveOrder(problem: Problem) {
-  return solve(problem).routes[0]!.stopIndexes;
+  return solveProblem(problem).routes[0]!.stopIndexes;
 }
 
-function checkLongRoutes(assertResult: (problem: Problem) => void) {
-  fc.assert(fc.property(generateRouteProblem(12, 30), assertResult), {seed: 1, numRuns: 20});
+async function checkLongRoutes(assertResult: (problem: Problem) => void) {
+  await fc.assert(fc.property(generateRouteProblem(12, 30), assertResult), {seed: 1, numRuns: 20});
 }
 
 describe('reordering a route', () => {
-  it('equals brute force up to 8 stops', () => {
+  it('equals brute force up to 8 stops', async () => {
     const property = fc.property(generateRouteProblem(1, 8), problem => {
       const order = solveOrder(problem);
 
@@ -41,17 +41,17 @@ describe('reordering a route', () => {
       expect(simulateRoute(problem, order)).toEqual(findOptimalCost(problem));
     });
 
-    fc.assert(property, {seed: 1, numRuns: 200});
+    await fc.assert(property, {seed: 1, numRuns: 200});
   });
 
-  it('keeps every stop, fixed stops at their index and pickups before drop-offs', () => {
-    checkLongRoutes(problem => {
+  it('keeps every stop, fixed stops at their index and pickups before drop-offs', async () => {
+    await checkLongRoutes(problem => {
       expect(isValidOrder(problem, solveOrder(problem))).toBe(true);
     });
   });
 
-  it('never returns a worse order than the current one', () => {
-    checkLongRoutes(problem => {
+  it('never returns a worse order than the current one', async () => {
+    await checkLongRoutes(problem => {
       const currentCost = simulateRoute(problem, [...problem.stops.keys()]);
 
       const cost = simulateRoute(problem, solveOrder(problem));
@@ -60,8 +60,8 @@ describe('reordering a route', () => {
     });
   });
 
-  it('returns the same order for the same problem', () => {
-    checkLongRoutes(problem => {
+  it('returns the same order for the same problem', async () => {
+    await checkLongRoutes(problem => {
       expect(solveOrder(problem)).toEqual(solveOrder(problem));
     });
   });
@@ -75,7 +75,7 @@ describe('reordering a route', () => {
   it('finds the shortest order of a long route', () => {
     const jobs = Array.from({length: 20}, (_value, index) => ({to: 1 + ((index * 7) % 20)}));
 
-    expect(solve(buildProblem(OBJECTIVE, jobs)).routes).toMatchObject([{duration: 1200}]);
+    expect(solveProblem(buildProblem(OBJECTIVE, jobs)).routes).toMatchObject([{duration: 1200}]);
   });
 
   it('drives further to avoid one second of lateness', () => {
@@ -84,7 +84,7 @@ describe('reordering a route', () => {
       {to: 10, stop: {window: {start: 0, end: 600}}},
     ]);
 
-    expect(solve(problem).routes).toMatchObject([
+    expect(solveProblem(problem).routes).toMatchObject([
       {stopIndexes: [1, 0], duration: 1140, lateness: 0},
     ]);
   });
@@ -94,7 +94,7 @@ describe('reordering a route', () => {
     const window = {start: startTime, end: startTime + 500};
     const problem = buildProblem(OBJECTIVE, [{to: 10, stop: {window}}], [{startTime}]);
 
-    expect(solve(problem).routes).toMatchObject([{stopIndexes: [0], lateness: 100}]);
+    expect(solveProblem(problem).routes).toMatchObject([{stopIndexes: [0], lateness: 100}]);
   });
 
   it('avoids a leg that has no path', () => {

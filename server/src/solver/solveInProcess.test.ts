@@ -1,7 +1,7 @@
 import childProcess from 'node:child_process';
 import {afterEach, describe, expect, it, vi} from 'vitest';
 import {buildProblem} from '../../test/solver/buildProblem.ts';
-import {solve} from './solve.ts';
+import {solveProblem} from './solveProblem.ts';
 import {closeSolverProcesses, solveInProcess, SolverError} from './solveInProcess.ts';
 
 const smallProblem = buildProblem('vehicles_then_duration', [{to: 2}, {to: 1}]);
@@ -13,8 +13,8 @@ afterEach(async () => {
 });
 
 describe('solveInProcess', () => {
-  it('returns the same solution as solve', async () => {
-    expect(await solveInProcess(smallProblem)).toEqual(solve(smallProblem));
+  it('returns the same solution as solveProblem', async () => {
+    expect(await solveInProcess(smallProblem)).toEqual(solveProblem(smallProblem));
   });
 
   it('reports rising progress that ends at 1', async () => {
@@ -44,7 +44,7 @@ describe('solveInProcess', () => {
       /400 stops.*timed out/,
     );
 
-    expect(await solveInProcess(smallProblem)).toEqual(solve(smallProblem));
+    expect(await solveInProcess(smallProblem)).toEqual(solveProblem(smallProblem));
   });
 
   it('reports a crash, and then solves the next problem', async () => {
@@ -55,7 +55,7 @@ describe('solveInProcess', () => {
     });
 
     await expect(result).rejects.toThrow(SolverError);
-    expect(await solveInProcess(smallProblem)).toEqual(solve(smallProblem));
+    expect(await solveInProcess(smallProblem)).toEqual(solveProblem(smallProblem));
   });
 
   it('reports why a problem is invalid', async () => {

@@ -35,7 +35,7 @@ export async function solveInProcess(
 ): Promise<Solution> {
   signal?.throwIfAborted();
   const pool = problem.objective === 'lateness_then_duration' ? routePool : fleetPool;
-  const task = pool.exec('solveProblem', [problem], {on: onProgress}).timeout(timeoutMs);
+  const task = pool.exec('runTask', [problem], {on: onProgress}).timeout(timeoutMs);
   const cancelTask = (): void => void task.cancel();
   signal?.addEventListener('abort', cancelTask);
   try {

@@ -1,10 +1,10 @@
 // Child process entry point. A solve is synchronous, and would block the server's event loop.
 import workerpool from 'workerpool';
 import type {Problem, Solution} from './problem.ts';
-import {solve} from './solve.ts';
+import {solveProblem} from './solveProblem.ts';
 
-function solveProblem(problem: Problem): Solution {
-  return solve(problem, fraction => workerpool.workerEmit(fraction));
+function runTask(problem: Problem): Solution {
+  return solveProblem(problem, fraction => workerpool.workerEmit(fraction));
 }
 
-workerpool.worker({solveProblem});
+workerpool.worker({runTask});

@@ -3,7 +3,6 @@ import {createVisitFactory, type VisitFactory} from './createVisitFactory.ts';
 import {getItem} from './getItem.ts';
 import type {Plan} from './plan.ts';
 import type {Route} from './route.ts';
-import type {Shipment} from './shipment.ts';
 import type {Visit} from './Visit.ts';
 
 /** Loads are whole millionths, so that adding and subtracting them is exact. */

@@ -14,24 +14,18 @@ const CLEAR_ROUTE_PROBABILITY = 0.01;
 
 /** Returns `length` consecutive visits of `route` that include `origin` at a random offset. */
 function drawString(random: Random, route: Route, origin: Visit, length: number): Visit[] {
+  const offset = drawInteger(random, length);
   let first = origin;
-  for (
-    let offset = drawInteger(random, length);
-    offset > 0 && first.previous !== route.start;
-    offset--
-  ) {
+  for (let count = 0; count < offset && first.previous !== route.start; count++) {
     first = first.previous;
   }
   const visits = [];
   for (let visit = first; visits.length < length && visit !== route.end; visit = visit.next) {
     visits.push(visit);
   }
-  for (
-    let visit = first.previous;
-    visits.length < length && visit !== route.start;
-    visit = visit.previous
-  ) {
-    visits.unshift(visit);
+  while (visits.length < length && first.previous !== route.start) {
+    first = first.previous;
+    visits.unshift(first);
   }
   return visits;
 }

@@ -17,7 +17,7 @@ function findSolution(problem: Problem, onProgress?: ProgressListener): Solution
 }
 
 /** Returns the best solution found. The same `problem` always gives the same solution. */
-export function solve(problem: Problem, onProgress?: ProgressListener): Solution {
+export function solveProblem(problem: Problem, onProgress?: ProgressListener): Solution {
   validateProblem(problem);
   const solution = findSolution(problem, onProgress);
   onProgress?.(1);
