@@ -65,10 +65,7 @@ function minimiseDuration(search: Search): void {
   // A vehicle costs more than all driving, and an unplanned job more than all vehicles.
   search.routeCost = search.objective === 'vehicles_then_duration' ? MAX_TIME : 0;
   for (const shipment of search.plan.shipments) {
-    // Of two jobs, leaving out the longer one frees more time for others.
-    const serviceDuration =
-      shipment.first.serviceDuration + (shipment.second?.serviceDuration ?? 0);
-    shipment.penalty = MAX_TIME * (search.plan.routes.length + 1) - serviceDuration;
+    shipment.penalty = MAX_TIME * (search.plan.routes.length + 1);
   }
   for (const temperature of generateTemperatures(search.budget, TEMPERATURES, 1)) {
     runIteration(search, temperature, drawInteger(search.random, MAX_RETRY_COUNT + 1));
