@@ -19,7 +19,9 @@ export function CustomerCard({customer}: {customer: Customer}): ReactElement {
   function openProfile(): void {
     // The profile shows at once, and offline. It is marked stale, so that it is still refetched.
     const queryKey = getCustomerQueryKey(customer.id);
-    queryClient.setQueryData(queryKey, customer, {updatedAt: 0});
+    if (!queryClient.getQueryData(queryKey)) {
+ queryClient.setQueryData(queryKey, customer, {updatedAt: 0});
+}
     navigation.navigate('CustomerProfile', {customerId: customer.id});
   }
 
