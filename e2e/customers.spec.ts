@@ -27,7 +27,9 @@ test('add a business customer together with the first rate card', async ({api, a
   await pressButton(page, 'Save customer');
 
   await expect(page.getByRole('heading', {name: 'Banksia Books'})).toBeVisible();
-  expect((await api.get<CustomerList>('/customers')).items).toMatchObject([{phone: '+61491570006', isBusiness: true, rateCardName: 'Retail'}]);
+  expect((await api.get<CustomerList>('/customers')).items).toMatchObject([
+    {phone: '+61491570006', isBusiness: true, rateCardName: 'Retail'},
+  ]);
 });
 
 test('find a caller by phone number and open their booking', async ({api, app, page}) => {

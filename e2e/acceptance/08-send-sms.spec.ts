@@ -4,7 +4,11 @@ import {expect, test} from '../support/fixtures';
 import {createBooking, createCustomer, saveCompany} from '../support/records';
 import {createRoute, openRoute, openStopMenu} from '../support/routeRecords';
 
-test('acceptance check 8: an SMS to a stop is logged as sent and shown on the timeline', async ({api, app, page}) => {
+test('acceptance check 8: an SMS to a stop is logged as sent and shown on the timeline', async ({
+  api,
+  app,
+  page,
+}) => {
   await saveCompany(api);
   const customer = await createCustomer(api, {phone: '+61400000000'});
   const route = await createRoute(api, [await createBooking(api, {customerId: customer.id})]);
@@ -19,6 +23,6 @@ test('acceptance check 8: an SMS to a stop is logged as sent and shown on the ti
   const smsLogs = await api.get<SmsLogList>(`/routes/${route.id}/sms`);
   expect(smsLogs.items).toMatchObject([{to: '+61400000000', status: 'sent'}]);
   await openStopMenu(page, 1);
-  await pressButton(page, /^(Open|View) booking/);
+  await pressButton(page, 'Open booking');
   await expect(getVisibleText(page, 'SMS sent to customer')).toBeVisible();
 });

@@ -5,11 +5,18 @@ import {expect, test} from '../support/fixtures';
 import {createBooking, saveCompany} from '../support/records';
 import {createRoute, openRoute} from '../support/routeRecords';
 
-test('acceptance check 11: Export to Excel shares one row per stop in sequence', async ({api, app, page}) => {
+test('acceptance check 11: Export to Excel shares one row per stop in sequence', async ({
+  api,
+  app,
+  page,
+}) => {
   await saveCompany(api);
   const lastBooking = await createBooking(api, {customerName: '王芳', windowStart: '14:00'});
   const firstBooking = await createBooking(api, {customerName: "Kate O'Brien"});
-  const secondBooking = await createBooking(api, {customerName: 'Linh Nguyễn', windowStart: '13:00'});
+  const secondBooking = await createBooking(api, {
+    customerName: 'Linh Nguyễn',
+    windowStart: '13:00',
+  });
   await createRoute(api, [firstBooking, secondBooking, lastBooking]);
   await app.signIn();
   await openRoute(page);

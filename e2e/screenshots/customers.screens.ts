@@ -2,6 +2,8 @@ import {getVisibleText, openDrawerEntry, pressButton} from '../support/actions';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 
+test.use({dataSet: 'empty'});
+
 test.describe('on the demo company', () => {
   test.use({dataSet: 'demo'});
 
@@ -27,7 +29,10 @@ test.describe('on the demo company', () => {
     await openDrawerEntry(page, 'Rate cards');
     await expect(page.getByRole('heading', {name: 'Rate cards'})).toBeVisible();
     await captureScreen(page, 'rate-cards');
-    await page.getByRole('button', {name: /Base fee/}).first().click();
+    await page
+      .getByRole('button', {name: /Base fee/})
+      .first()
+      .click();
     await captureScreen(page, 'rate-card-form');
   });
 });
@@ -41,7 +46,9 @@ test('the first customer', async ({app, page}) => {
   await page.getByLabel('Phone').fill('5550 1234');
   await pressButton(page, 'Save customer');
   await captureScreen(page, 'customer-form-errors');
-  await page.getByLabel('Name').fill('Wattle & Oak Interiors and Outdoor Living Specialists Pty Ltd');
+  await page
+    .getByLabel('Name')
+    .fill('Wattle & Oak Interiors and Outdoor Living Specialists Pty Ltd');
   await page.getByLabel('Phone').fill('02 5550 1234');
   await page.getByLabel('Email').fill('accounts.payable.department@wattleandoak.example.com');
   await pressButton(page, 'Save customer');

@@ -5,13 +5,22 @@ import {expect, test} from '../support/fixtures';
 import {createBooking, createCustomer, createDriver, saveCompany} from '../support/records';
 import {createRoute, openRoute} from '../support/routeRecords';
 
+test.use({dataSet: 'empty'});
+
 test('SMS and run sheet', async ({api, app, page}) => {
   await saveCompany(api);
-  const landlineCustomer = await createCustomer(api, {name: 'Banksia Books', phone: '02 5550 4321'});
+  const landlineCustomer = await createCustomer(api, {
+    name: 'Banksia Books',
+    phone: '02 5550 4321',
+  });
   const bookings = [
     await createBooking(api, {windowStart: '11:00'}),
     await createBooking(api, {customerName: 'Tom Papadopoulos', dropoff: DEMO_ADDRESSES.glebe}),
-    await createBooking(api, {customerId: landlineCustomer.id, dropoff: DEMO_ADDRESSES.balmain, windowStart: '13:00'}),
+    await createBooking(api, {
+      customerId: landlineCustomer.id,
+      dropoff: DEMO_ADDRESSES.balmain,
+      windowStart: '13:00',
+    }),
   ];
   await createRoute(api, bookings, {driverId: (await createDriver(api)).id});
   await app.signIn();

@@ -4,6 +4,9 @@ import {pressButton} from './actions';
 
 /** Presses a button that shares a file, which the browser preview does as a download. */
 export async function captureSharedFile(page: Page, buttonName: string | RegExp) {
-  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, buttonName)]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, buttonName),
+  ]);
   return {name: download.suggestedFilename(), content: await readFile(await download.path())};
 }

@@ -27,7 +27,9 @@ it('sends the chosen template to the selected stop', async () => {
   await pressButton('Send 1 message');
   await screen.findByText('Sending 1 message');
 
-  expect(api.getRequests('POST /routes/*/sms')).toMatchObject([{body: {stopIds: ['stop-1'], body: expect.stringContaining('running late')}}]);
+  expect(api.getRequests('POST /routes/*/sms')).toMatchObject([
+    {body: {stopIds: ['stop-1'], body: expect.stringContaining('running late')}},
+  ]);
 });
 
 it('inserts a placeholder into own text', async () => {
@@ -41,7 +43,9 @@ it('inserts a placeholder into own text', async () => {
 
 it('disables sending when no stop has a mobile', async () => {
   const message = buildSmsMessage({failureReason: 'not_mobile'});
-  api.setResponse('POST /routes/*/sms/preview', {items: [{stopId: 'stop-1', message, skipReason: null}]});
+  api.setResponse('POST /routes/*/sms/preview', {
+    items: [{stopId: 'stop-1', message, skipReason: null}],
+  });
 
   await openSmsSheet();
   await screen.findByText('Stop 1 won’t get it: no Australian mobile.');
@@ -63,7 +67,9 @@ it('retries a failed request with the same id', async () => {
 
 it('shows a failure and its cause when the server announces it', async () => {
   await screen.findByRole('button', {name: /^1 /});
-  api.setResponse('GET /routes/*/sms', {items: [buildSmsLog({status: 'failed', failureReason: 'rejected'})]});
+  api.setResponse('GET /routes/*/sms', {
+    items: [buildSmsLog({status: 'failed', failureReason: 'rejected'})],
+  });
 
   await socketServer.sendEvent({type: 'sms.changed', ids: ['route-1']});
 

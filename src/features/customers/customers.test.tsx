@@ -8,7 +8,10 @@ import {api} from '../../../test/testEnvironment';
 const customer = buildCustomer();
 
 beforeEach(async () => {
-  api.setResponse('GET /customers', ({query}) => ({items: query.q ? [] : [customer], nextCursor: null}));
+  api.setResponse('GET /customers', ({query}) => ({
+    items: query.q ? [] : [customer],
+    nextCursor: null,
+  }));
   api.setResponse('GET /customers/customer-1', customer);
   api.setResponse('GET /rate-cards', {items: [], nextCursor: null});
   await renderApp({role: 'dispatcher'});
@@ -39,7 +42,9 @@ it('calls a customer from the profile', async () => {
 });
 
 it('lists the bookings of the customer on the profile', async () => {
-  api.setResponse('GET /bookings', ({query}) => buildBookingPage(query.customerId === customer.id ? [buildBooking({ref: 'RB-777'})] : []));
+  api.setResponse('GET /bookings', ({query}) =>
+    buildBookingPage(query.customerId === customer.id ? [buildBooking({ref: 'RB-777'})] : []),
+  );
 
   await pressButton(/Linh Nguyen/);
 
@@ -91,7 +96,10 @@ it('keeps an edit on top of the reloaded version after a conflict', async () => 
   await screen.findByDisplayValue('linh@example.com');
   await pressButton('Save customer');
 
-  expect(api.getRequests('PATCH /customers/*')[1]!.body).toMatchObject({name: 'Linh Nguyễn', ...newerFields});
+  expect(api.getRequests('PATCH /customers/*')[1]!.body).toMatchObject({
+    name: 'Linh Nguyễn',
+    ...newerFields,
+  });
 });
 
 it('asks before discarding a new customer', async () => {

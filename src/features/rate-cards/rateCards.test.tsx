@@ -9,7 +9,14 @@ async function openRateCard(overrides = {}) {
   api.setResponse('PATCH /rate-cards/*', rateCard);
   api.setResponse('DELETE /rate-cards/*', undefined);
   api.setResponse('GET /rate-cards/examples', ({query}) => ({
-    items: [{distanceKm: 10, itemCount: 2, amount: query.perKm === 300 ? 6000 : 4500, isMinimumApplied: false}],
+    items: [
+      {
+        distanceKm: 10,
+        itemCount: 2,
+        amount: query.perKm === 300 ? 6000 : 4500,
+        isMinimumApplied: false,
+      },
+    ],
     nextCursor: null,
   }));
   await renderApp();
@@ -33,7 +40,9 @@ it('saves amounts in cents, however they are typed', async () => {
   await pressButton('Save rate card');
   await screen.findByText('Rate card saved');
 
-  expect(api.getRequests('PATCH /rate-cards/*')).toMatchObject([{body: {baseFee: 4500, minCharge: 125_050}}]);
+  expect(api.getRequests('PATCH /rate-cards/*')).toMatchObject([
+    {body: {baseFee: 4500, minCharge: 125_050}},
+  ]);
 });
 
 it('refuses an ambiguous amount', async () => {

@@ -8,6 +8,7 @@ import {createFakeSmsGateway} from '../../../test/fakeSmsGateway.ts';
 import {SmsError} from '../../adapters/sms/SmsGateway.ts';
 import {bookingEvents} from '../bookings/tables.ts';
 import type {Route} from '../routes/schemas.ts';
+import {startSmsWorker} from './smsJob.ts';
 import {smsLogs} from './tables.ts';
 
 let gateway: ReturnType<typeof createFakeSmsGateway>;
@@ -122,6 +123,16 @@ it('retries the job after a connection failure', async () => {
   const route = await insertRouteForPhone();
 
   await sendSms(route);
+
+  expect(await waitForOutcome(route)).toMatchObject({status: 'sent'});
+});
+
+it('sends a message that was queued while no worker ran', async () => {
+  const route = await insertRouteForPhone();
+  await server.dependencies.jobQueue.offWork('sms');
+  await sendSms(route);
+
+  await startSmsWorker(server.dependencies);
 
   expect(await waitForOutcome(route)).toMatchObject({status: 'sent'});
 });

@@ -20,8 +20,8 @@ export function CustomerCard({customer}: {customer: Customer}): ReactElement {
     // The profile shows at once, and offline. It is marked stale, so that it is still refetched.
     const queryKey = getCustomerQueryKey(customer.id);
     if (!queryClient.getQueryData(queryKey)) {
- queryClient.setQueryData(queryKey, customer, {updatedAt: 0});
-}
+      queryClient.setQueryData(queryKey, customer, {updatedAt: 0});
+    }
     navigation.navigate('CustomerProfile', {customerId: customer.id});
   }
 

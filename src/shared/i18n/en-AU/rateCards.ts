@@ -33,7 +33,7 @@ export const rateCards = {
     sum: '{{baseFee}} + {{distanceKm}} × {{perKm}} + {{itemCount}} × {{perItem}}',
     minimumApplies: 'Minimum applies',
     incomplete: 'Enter the amounts to see what a job would cost.',
-    footnote: 'Distance is by road. Prices round to the nearest 10 cents.',
+    footnote: 'Road distance. Prices round to the nearest 10c.',
   },
   deletion: {
     action: 'Delete rate card',
