@@ -5,17 +5,20 @@ import pg from 'pg';
 export const DEV_DATABASE_URL =
   process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/runboard_dev';
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-function getSiblingDatabaseUrl(databaseName: string): string {
+export function getSiblingDatabaseUrl(databaseName: string): string {
   const url = new URL(DEV_DATABASE_URL);
   url.pathname = databaseName;
   return url.href;
 }
 
-async function runMaintenanceQuery(text: string, values?: unknown[]): Promise<pg.QueryResult> {
+export async function runMaintenanceQuery(
+  text: string,
+  values?: unknown[],
+): Promise<pg.QueryResult> {
   const client = new pg.Client(getSiblingDatabaseUrl('postgres'));
   await client.connect().catch((cause: unknown) => {
     throw new Error(
