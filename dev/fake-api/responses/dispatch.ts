@@ -12,7 +12,7 @@ const statusCounts = {
   cancelled: 0,
 };
 
-export function buildDayCounts(date: string): DayCounts {
+function buildDayCounts(date: string): DayCounts {
   return {date, bookingCount: 64, deliveryCount: 49, collectionCount: 15, statusCounts};
 }
 

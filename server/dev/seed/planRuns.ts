@@ -1,6 +1,7 @@
 import {chunk, clamp, sortBy, zip} from 'es-toolkit';
 import {getPrimaryAddress, SERVICE_MINUTES} from '../../src/features/bookings/bookingStops.ts';
 import type {BookingRow} from '../../src/features/bookings/tables.ts';
+import {toMinuteOfDay} from '../../src/lib/businessTime.ts';
 import {getDistanceMetres, type Coordinates} from '../../src/lib/geo.ts';
 
 const MINUTES_BETWEEN_STOPS = 45;
@@ -37,6 +38,21 @@ function assignWindows(runBookings: BookingRow[], startMinute: number): BookingR
       windowEnd: formatMinuteOfDay(windowStartMinute + 120),
     };
   });
+}
+
+/** Moves each window that has already opened to within the three hours after `time`. */
+export function postponeWindows(pendingBookings: BookingRow[], time: string): BookingRow[] {
+  const nextHour = Math.ceil(toMinuteOfDay(time) / 60);
+  return pendingBookings
+    .filter(booking => booking.windowStart < time)
+    .map((booking, index) => {
+      const startMinute = Math.min((nextHour + (index % 3)) * 60, LAST_WINDOW_START_MINUTE);
+      return {
+        ...booking,
+        windowStart: formatMinuteOfDay(startMinute),
+        windowEnd: formatMinuteOfDay(startMinute + 180),
+      };
+    });
 }
 
 /** Gives each crew one sector around the depot, driven from the nearest stop outwards. */

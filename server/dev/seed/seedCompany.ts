@@ -33,6 +33,10 @@ const VEHICLE_SIZES = [
   {capacityM3: 32, maxWeightKg: 4500, maxStops: 16},
 ] as const;
 const SCHEDULE = {days: [1, 2, 3, 4, 5, 6, 7], start: '06:00', end: '20:00'};
+const ON_CALL_SCHEDULE = {...SCHEDULE, start: '00:00', end: '23:59'};
+
+/** These get no route today, so that the day can be planned at any hour. */
+export const ON_CALL_REGOS = ['EB07TR', 'EC90JD', 'EF12MU'];
 
 function buildDriver(
   name: string,
@@ -106,7 +110,7 @@ export async function seedCompany({database, encryptionKey}: Dependencies): Prom
       REGOS.map((rego, index) => ({
         rego,
         ...random.pickItem(VEHICLE_SIZES),
-        schedule: SCHEDULE,
+        schedule: ON_CALL_REGOS.includes(rego) ? ON_CALL_SCHEDULE : SCHEDULE,
         driverId: driverRows[index]?.id,
       })),
     );

@@ -14,14 +14,14 @@ import {
 } from '../../src/lib/businessTime.ts';
 import {DEMO_ADDRESSES} from '../demoAddresses.ts';
 import {getDemoAddress} from '../demoMap.ts';
-import {planRuns, type Run} from './planRuns.ts';
+import {planRuns, postponeWindows, type Run} from './planRuns.ts';
+import {ON_CALL_REGOS} from './seedCompany.ts';
 import {updateBookingRows} from './updateBookingRows.ts';
 
 const USUAL_START_MINUTE = 7 * 60 + 30;
 const ELAPSED_MINUTES_TODAY = 180;
 /** Left for the dispatcher to assign or plan. */
 const PENDING_COUNT_TODAY = 12;
-const FREE_VEHICLE_COUNT_TODAY = 3;
 
 /** Today's runs start a few hours before `now`, so that the demo shows a working day at any hour. */
 function getStartMinuteToday(now: Date): number {
@@ -52,21 +52,32 @@ export async function seedRuns(
     )
     .orderBy(bookings.ref);
   const crews = await database
-    .select({driverId: drivers.id, driverName: drivers.name, vehicleId: vehicles.id})
+    .select({
+      driverId: drivers.id,
+      driverName: drivers.name,
+      vehicleId: vehicles.id,
+      rego: vehicles.rego,
+    })
     .from(vehicles)
     .innerJoin(drivers, eq(drivers.id, vehicles.driverId))
     .orderBy(vehicles.rego);
   const depot = getDemoAddress(DEMO_ADDRESSES.depot);
 
-  const runs =
-    date === toBusinessDate(clock.now())
-      ? planRuns(
-          pendingBookings.slice(PENDING_COUNT_TODAY),
-          crews.slice(0, -FREE_VEHICLE_COUNT_TODAY),
-          depot,
-          getStartMinuteToday(clock.now()),
-        )
-      : planRuns(pendingBookings, crews, depot, USUAL_START_MINUTE);
+  const isToday = date === toBusinessDate(clock.now());
+  if (isToday) {
+    await updateBookingRows(
+      database,
+      postponeWindows(pendingBookings.slice(0, PENDING_COUNT_TODAY), toBusinessTime(clock.now())),
+    );
+  }
+  const runs = isToday
+    ? planRuns(
+        pendingBookings.slice(PENDING_COUNT_TODAY),
+        crews.filter(crew => !ON_CALL_REGOS.includes(crew.rego)),
+        depot,
+        getStartMinuteToday(clock.now()),
+      )
+    : planRuns(pendingBookings, crews, depot, USUAL_START_MINUTE);
 
   const assignedAt = toInstant(addDays(date, -1), '16:20');
   const assignments = runs.flatMap(run => run.bookings.map(booking => ({booking, ...run})));

@@ -32,7 +32,7 @@ function limitPages(data: unknown): unknown {
 }
 
 /** Keeps the most recently updated queries that fit, each as a stale success. */
-export function serializeQueryCache(client: PersistedClient): string {
+function serializeQueryCache(client: PersistedClient): string {
   const newestFirst = [...client.clientState.queries].sort(
     (a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
   );

@@ -28,8 +28,8 @@ it('agrees with Intl on every hour of 2027 and 2028', () => {
   expect(mismatches).toEqual([]);
 });
 
-it('agrees with Intl at any instant', () => {
-  fc.assert(
+it('agrees with Intl at any instant', async () => {
+  await fc.assert(
     fc.property(timestamps, timestamp =>
       expect(formatSydneyClock(timestamp)).toBe(sydneyFormat.format(timestamp)),
     ),
@@ -37,8 +37,8 @@ it('agrees with Intl at any instant', () => {
   );
 });
 
-it('converts any Sydney clock time to an instant that shows it', () => {
-  fc.assert(
+it('converts any Sydney clock time to an instant that shows it', async () => {
+  await fc.assert(
     fc.property(timestamps, timestamp => {
       const instant = toInstant(toBusinessDate(timestamp), toBusinessTime(timestamp));
       expect(formatSydneyClock(instant)).toBe(formatSydneyClock(timestamp));

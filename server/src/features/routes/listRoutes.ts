@@ -1,13 +1,13 @@
-import {and, eq, inArray, isNotNull, notExists, or, sql} from 'drizzle-orm';
+import {and, eq, inArray, notExists, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Database} from '../../db/database.ts';
 import {decodeCursor, pageQuerySchema, toPage} from '../../http/pagination.ts';
 import {dateSchema, idSchema, timeSchema} from '../../http/schemas.ts';
-import {getIsoWeekday} from '../../lib/businessTime.ts';
 import {UNFINISHED_STATUSES} from '../bookings/fieldSchemas.ts';
 import {bookings} from '../bookings/tables.ts';
 import {vehicles} from '../vehicles/tables.ts';
 import {toRoute} from './getRoute.ts';
+import {isVehicleFree} from './isVehicleFree.ts';
 import {loadRoutes} from './loadRoutes.ts';
 import type {RouteList} from './schemas.ts';
 import {routes, routeStops} from './tables.ts';
@@ -23,28 +23,6 @@ async function countUnroutedBookings(database: Database, date: string): Promise<
       eq(bookings.deliveryDate, date),
       inArray(bookings.status, UNFINISHED_STATUSES),
       notExists(database.select().from(routeStops).where(eq(routeStops.bookingId, bookings.id))),
-    ),
-  );
-}
-
-async function countFreeVehicles(database: Database, date: string): Promise<number> {
-  const usesVehicleOrDriver = or(
-    eq(routes.vehicleId, vehicles.id),
-    eq(routes.driverId, vehicles.driverId),
-    eq(routes.jockeyId, vehicles.driverId),
-  );
-  return database.$count(
-    vehicles,
-    and(
-      eq(vehicles.active, true),
-      isNotNull(vehicles.driverId),
-      sql`${vehicles.schedule} -> 'days' @> ${getIsoWeekday(date)}::jsonb`,
-      notExists(
-        database
-          .select()
-          .from(routes)
-          .where(and(eq(routes.date, date), usesVehicleOrDriver)),
-      ),
     ),
   );
 }
@@ -71,7 +49,7 @@ export async function listRoutes(
   const [storedRoutes, unroutedCount, freeVehicleCount] = await Promise.all([
     loadRoutes(database, routeIds),
     countUnroutedBookings(database, date),
-    countFreeVehicles(database, date),
+    database.$count(vehicles, isVehicleFree(date)),
   ]);
   return {items: storedRoutes.map(toRoute), nextCursor, unroutedCount, freeVehicleCount};
 }
