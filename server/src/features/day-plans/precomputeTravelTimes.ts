@@ -3,7 +3,7 @@ import type {Dependencies} from '../../dependencies.ts';
 import {addDays, toBusinessDate} from '../../lib/businessTime.ts';
 import {getCompany} from '../company/getCompany.ts';
 import {toPointKey} from '../travel-times/pointKey.ts';
-import {enqueueTravelMatrix} from '../travel-times/travelMatrixJob.ts';
+import {enqueueTravelMatrices} from '../travel-times/travelMatrixJob.ts';
 import {listLocations, listUnroutedBookings, MAX_STORED_LOCATION_COUNT} from './planInputs.ts';
 
 /** Today and the next three days, so that Monday is ready on Friday. */
@@ -35,10 +35,9 @@ export function createPrecomputeTask({
       const keys = points.map(toPointKey);
       const hasNewPoint = keys.some(key => !queuedKeysByOffset.get(offset)?.has(key));
       if (hasNewPoint && locations.length > 0 && locations.length <= MAX_STORED_LOCATION_COUNT) {
-        await enqueueTravelMatrix(database, jobQueue, points, {
-          avoidTolls: false,
-          priority: PRIORITY - offset,
-        });
+        await enqueueTravelMatrices(database, jobQueue, [
+          {points, avoidTolls: false, priority: PRIORITY - offset},
+        ]);
         queuedKeysByOffset.set(offset, new Set(keys));
       }
     }

@@ -10,7 +10,7 @@ import {loadRoute} from './loadRoutes.ts';
 import {setStopOrder} from './reorderStops.ts';
 import {requireRouteLegs} from './routeLegs.ts';
 import {getPathPoints, type RoutePlan} from './routePlan.ts';
-import {MIN_OPTIMISABLE_STOP_COUNT} from './saveRoute.ts';
+import {MIN_OPTIMISABLE_STOP_COUNT} from './saveRoutes.ts';
 import {scheduleStops} from './scheduleStops.ts';
 import type {Optimisation} from './schemas.ts';
 import {toRouteProblem} from './solverProblem.ts';

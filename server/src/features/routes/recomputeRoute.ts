@@ -1,19 +1,39 @@
+import {zipWith} from 'es-toolkit';
 import type {Transaction} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {LegDependencies} from '../travel-times/getLegs.ts';
-import {getRouteLegsOrEstimates} from './routeLegs.ts';
+import {listRouteLegsOrEstimates} from './routeLegs.ts';
 import type {RoutePlan} from './routePlan.ts';
-import {saveRoute} from './saveRoute.ts';
+import {saveRoutes} from './saveRoutes.ts';
 
 export type RouteDependencies = Pick<Dependencies, 'clock' | 'jobQueue'> &
   Pick<LegDependencies, 'routingEngine'>;
 
-/** Saves `plan` even if routing fails. `repairRoutes` later replaces each estimated leg. */
-export async function recomputeRoute(
+/**
+ * Saves `plans` even if routing fails. `repairRoutes` later replaces each estimated leg. The query
+ * count does not depend on the number of plans.
+ */
+export async function recomputeRoutes(
+  transaction: Transaction,
+  dependencies: RouteDependencies,
+  plans: RoutePlan[],
+): Promise<void> {
+  const legDependencies = {...dependencies, database: transaction};
+  for (const avoidTolls of new Set(plans.map(plan => plan.avoidTolls))) {
+    const group = plans.filter(plan => plan.avoidTolls === avoidTolls);
+    const legLists = await listRouteLegsOrEstimates(legDependencies, group, {avoidTolls});
+    await saveRoutes(
+      transaction,
+      dependencies,
+      zipWith(group, legLists, (plan, legs) => ({plan, legs})),
+    );
+  }
+}
+
+export function recomputeRoute(
   transaction: Transaction,
   dependencies: RouteDependencies,
   plan: RoutePlan,
 ): Promise<void> {
-  const legs = await getRouteLegsOrEstimates({...dependencies, database: transaction}, plan);
-  await saveRoute(transaction, dependencies, plan, legs);
+  return recomputeRoutes(transaction, dependencies, [plan]);
 }

@@ -1,7 +1,12 @@
 import {withTimeout} from 'es-toolkit';
-import {RoutingError, type Leg} from '../../adapters/routing/RoutingEngine.ts';
+import {RoutingError, type Leg, type RoutingOptions} from '../../adapters/routing/RoutingEngine.ts';
 import {encodePolyline, getDistanceMetres, type Coordinates} from '../../lib/geo.ts';
-import {getLegResults, type LegDependencies, type LegResult} from '../travel-times/getLegs.ts';
+import {
+  getLegResults,
+  listConsecutivePairs,
+  type LegDependencies,
+  type LegResult,
+} from '../travel-times/getLegs.ts';
 import {isSamePoint} from '../travel-times/pointKey.ts';
 import {routeErrors} from './errors.ts';
 import {getPathPoints, type RoutePlan} from './routePlan.ts';
@@ -30,7 +35,7 @@ async function describeLegFailure(
   const subject = stop.booking ? `${stop.booking.ref} (${stop.address.text})` : stop.address.text;
   const context = {extensions: {subject}};
   if (plan.avoidTolls) {
-    const [tolledResult] = await getLegResults(dependencies, [from, to], {avoidTolls: false});
+    const [tolledResult] = await getLegResults(dependencies, [{from, to}], {avoidTolls: false});
     if (!(tolledResult?.leg instanceof RoutingError)) {
       return routeErrors.create('stop_needs_toll', `Only toll roads reach ${subject}`, context);
     }
@@ -44,7 +49,8 @@ export async function requireRouteLegs(
   plan: PathInput,
 ): Promise<Leg[]> {
   const legs: Leg[] = [];
-  for (const result of await getLegResults(dependencies, getPathPoints(plan), plan)) {
+  const pairs = listConsecutivePairs(getPathPoints(plan));
+  for (const result of await getLegResults(dependencies, pairs, plan)) {
     if (result.leg instanceof RoutingError) {
       throw await describeLegFailure(dependencies, plan, result, result.leg);
     }
@@ -63,15 +69,24 @@ function estimateLeg(from: Coordinates, to: Coordinates): RouteLeg {
   };
 }
 
-/** Returns the leg into each stop, with a straight line for each leg that cannot be routed. */
+/** Returns the leg into each stop of each of `plans`, with a straight line for each leg that cannot be routed. */
+export async function listRouteLegsOrEstimates(
+  dependencies: LegDependencies,
+  plans: PathInput[],
+  options: RoutingOptions,
+): Promise<RouteLeg[][]> {
+  const pairs = plans.flatMap(plan => listConsecutivePairs(getPathPoints(plan)));
+  const legs = (await getLegResults(dependencies, pairs, options)).map(({from, to, leg}) =>
+    leg instanceof RoutingError ? estimateLeg(from, to) : leg,
+  );
+  return plans.map(plan => legs.splice(0, plan.stops.length));
+}
+
 export async function getRouteLegsOrEstimates(
   dependencies: LegDependencies,
   plan: PathInput,
 ): Promise<RouteLeg[]> {
-  const results = await getLegResults(dependencies, getPathPoints(plan), plan);
-  return results.map(({from, to, leg}) =>
-    leg instanceof RoutingError ? estimateLeg(from, to) : leg,
-  );
+  return (await listRouteLegsOrEstimates(dependencies, [plan], plan)).flat();
 }
 
 /** Returns an engine whose calls share one deadline, which bounds how long they hold the assignment lock. */

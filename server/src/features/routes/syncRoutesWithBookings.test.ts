@@ -1,3 +1,4 @@
+import {eq} from 'drizzle-orm';
 import {beforeEach, expect, it} from 'vitest';
 import {buildAddress, insertCompany, insertDriver} from '../../../test/factories.ts';
 import {insertTestRoute} from '../../../test/routeFactories.ts';
@@ -10,6 +11,7 @@ import {
 import {server, setUpTestServer} from '../../../test/testServer.ts';
 import type {BookingRow} from '../bookings/tables.ts';
 import {repairRoutes} from './repairRoutes.ts';
+import {routes} from './tables.ts';
 
 setUpTestServer();
 beforeEach(() => insertCompany());
@@ -40,6 +42,31 @@ it.each([
   await sendBulkAction(action, [middleBooking], body);
 
   expect(await fetchRoute(route)).toMatchObject({stopCount: 2, distanceKm: 5, totalAmount: 9000});
+});
+
+it('recomputes each affected route from its own legs', async () => {
+  const shortRun = await insertDeliveries([1, 3]);
+  const longRun = await insertDeliveries([2, 4, 7]);
+  const tollFreeRun = await insertDeliveries([5, 6]);
+  const testRoutes = [
+    await insertTestRoute(shortRun),
+    await insertTestRoute(longRun),
+    await insertTestRoute(tollFreeRun),
+  ];
+  await server.database
+    .update(routes)
+    .set({avoidTolls: true})
+    .where(eq(routes.id, testRoutes[2]!.id));
+
+  await sendBulkAction('status', [shortRun[0]!, longRun[0]!, tollFreeRun[0]!], {
+    status: 'cancelled',
+  });
+
+  expect(await Promise.all(testRoutes.map(fetchRoute))).toMatchObject([
+    {stopCount: 1, distanceKm: 3},
+    {stopCount: 2, distanceKm: 7},
+    {stopCount: 1, distanceKm: 6},
+  ]);
 });
 
 it('recomputes the route when a booking is deleted', async () => {

@@ -3,7 +3,7 @@ import {difference, isEqual, sumBy} from 'es-toolkit';
 import type {Transaction} from '../../db/database.ts';
 import {applyBookingChanges} from './applyBookingChanges.ts';
 import {loadRoutes} from './loadRoutes.ts';
-import {recomputeRoute, type RouteDependencies} from './recomputeRoute.ts';
+import {recomputeRoutes, type RouteDependencies} from './recomputeRoute.ts';
 import {limitRoutingTime} from './routeLegs.ts';
 import {getStopBookings, type RoutePlan} from './routePlan.ts';
 import {routeStops} from './tables.ts';
@@ -24,7 +24,7 @@ async function updateRoutesOfBookings(
     .from(routeStops)
     .where(inArray(routeStops.bookingId, bookingIds));
   const routeIds = rows.map(row => row.routeId);
-  const routingEngine = limitRoutingTime(dependencies.routingEngine);
+  const changedPlans: RoutePlan[] = [];
   const removedBookingIds: string[] = [];
 
   for (const route of await loadRoutes(transaction, routeIds)) {
@@ -33,11 +33,13 @@ async function updateRoutesOfBookings(
     const totalAmount = sumBy(keptBookings, booking => booking.amount);
     // An unaffected route keeps its updatedAt, so a completed stop is no conflict for an open editor.
     if (!isEqual(plan, route) || totalAmount !== route.totalAmount) {
-      await recomputeRoute(transaction, {...dependencies, routingEngine}, plan);
+      changedPlans.push(plan);
     }
     const removedBookings = difference(getStopBookings(route.stops), keptBookings);
     removedBookingIds.push(...removedBookings.map(booking => booking.id));
   }
+  const routingEngine = limitRoutingTime(dependencies.routingEngine);
+  await recomputeRoutes(transaction, {...dependencies, routingEngine}, changedPlans);
   return {removedBookingIds};
 }
 

@@ -19,9 +19,12 @@ export interface LegDependencies {
   clock: Clock;
 }
 
-export interface LegResult {
+interface PointPair {
   from: Coordinates;
   to: Coordinates;
+}
+
+export interface LegResult extends PointPair {
   leg: Leg | RoutingError;
 }
 
@@ -36,13 +39,17 @@ function requireRoutingError(error: unknown): RoutingError {
   throw error;
 }
 
-/** Returns the leg, or the failure, between each two consecutive `points`. Only missing legs are computed. */
+export function listConsecutivePairs(points: Coordinates[]): PointPair[] {
+  return zip(points.slice(0, -1), points.slice(1)).map(([from, to]) => ({from, to}));
+}
+
+/** Returns the leg, or the failure, of each of `pointPairs`. Only missing legs are computed. */
 export async function getLegResults(
   {database, routingEngine, clock}: LegDependencies,
-  points: Coordinates[],
+  pointPairs: PointPair[],
   {avoidTolls}: RoutingOptions,
 ): Promise<LegResult[]> {
-  const pairs = zip(points.slice(0, -1), points.slice(1)).map(([from, to]) => ({
+  const pairs = pointPairs.map(({from, to}) => ({
     from,
     to,
     fromKey: toPointKey(from),
@@ -74,7 +81,7 @@ export async function getLegs(
   points: Coordinates[],
   options: RoutingOptions,
 ): Promise<Leg[]> {
-  const results = await getLegResults(dependencies, points, options);
+  const results = await getLegResults(dependencies, listConsecutivePairs(points), options);
   return results.map(({leg}) => {
     if (leg instanceof RoutingError) {
       throw leg;

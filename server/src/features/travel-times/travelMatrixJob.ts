@@ -16,21 +16,26 @@ interface TravelMatrixJob extends RoutingOptions {
 }
 
 /**
- * Queues the computation of the missing cells between `points`, unless the same job is already
- * waiting. A higher `priority` runs first.
+ * Queues the computation of the missing cells between the points of each of `jobs`, unless the same
+ * job is already waiting. A higher `priority` runs first.
  */
-export async function enqueueTravelMatrix(
+export async function enqueueTravelMatrices(
   database: Queryable,
   jobQueue: PgBoss,
-  points: Coordinates[],
-  {avoidTolls, priority = 0}: RoutingOptions & {priority?: number},
+  jobs: (TravelMatrixJob & {priority: number})[],
 ): Promise<void> {
-  const job: TravelMatrixJob = {points: points.map(({lat, lng}) => ({lat, lng})), avoidTolls};
-  await jobQueue.send(QUEUE_NAME, job, {
-    priority,
-    singletonKey: hash('sha256', JSON.stringify([avoidTolls, points.map(toPointKey).sort()])),
-    db: fromDrizzle(database, sql),
-  });
+  if (jobs.length === 0) {
+    return;
+  }
+  await jobQueue.insert(
+    QUEUE_NAME,
+    jobs.map(({points, avoidTolls, priority}) => ({
+      data: {points: points.map(({lat, lng}) => ({lat, lng})), avoidTolls},
+      priority,
+      singletonKey: hash('sha256', JSON.stringify([avoidTolls, points.map(toPointKey).sort()])),
+    })),
+    {db: fromDrizzle(database, sql)},
+  );
 }
 
 async function runJob(
