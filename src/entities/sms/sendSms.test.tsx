@@ -1,9 +1,11 @@
 import {screen, userEvent} from '@testing-library/react-native';
+import {buildRoute, buildRouteList} from '../../../dev/fake-api/responses/routes';
 import {buildSmsLog, buildSmsMessage} from '../../../dev/fake-api/responses/sms';
 import {fillField, openTab, pressButton, renderApp} from '../../../test/renderApp';
 import {api, socketServer} from '../../../test/testEnvironment';
 
 beforeEach(async () => {
+  api.setResponse('GET /routes', buildRouteList({items: [buildRoute()]}));
   await renderApp();
   await openTab('Routes');
   await pressButton(/Stops done/);

@@ -20,7 +20,7 @@ export const rateCards = {
     newTitle: 'New rate card',
     editTitle: 'Edit rate card',
     nameRequired: 'Name this rate card',
-    amountRequired: 'Enter an amount, or 0',
+    amountRequired: 'Enter an amount',
     noMinimum: 'None',
     customersHint: 'Their existing bookings keep their prices',
     save: 'Save rate card',
