@@ -12,6 +12,9 @@ interface AddressFieldProps extends FieldFrameProps {
   /** Null until a suggestion is chosen. */
   value: Address | null;
   onChange: (address: Address | null) => void;
+  /** With `onSearchTextChange`, lets a form keep the typed text while the field is unmounted. */
+  initialSearchText?: string;
+  onSearchTextChange?: (text: string) => void;
   /** Offers this customer's recent addresses first. */
   customerId?: string;
   ref?: Ref<TextInputInstance>;
@@ -21,22 +24,30 @@ interface AddressFieldProps extends FieldFrameProps {
 export function AddressField({
   value,
   onChange,
+  initialSearchText = '',
+  onSearchTextChange,
   customerId,
   ref,
   ...frameProps
 }: AddressFieldProps): ReactElement {
   const {t} = useTranslation('bookingForm');
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialSearchText);
   const [shouldFocus, setShouldFocus] = useState(false);
 
+  function changeText(newText: string): void {
+    setText(newText);
+    onSearchTextChange?.(newText);
+  }
+
   function restartSearch(initialText: string): void {
-    setText(initialText);
+    changeText(initialText);
     setShouldFocus(true);
     onChange(null);
   }
 
   function selectAddress(address: Address): void {
     Keyboard.dismiss();
+    changeText('');
     onChange(address);
   }
 
@@ -61,7 +72,7 @@ export function AddressField({
         autoComplete="off"
         placeholder={t('address.placeholder')}
         value={text}
-        onChangeText={setText}
+        onChangeText={changeText}
       />
       <AddressSuggestionList text={text} customerId={customerId} onSelect={selectAddress} />
     </View>

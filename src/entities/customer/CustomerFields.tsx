@@ -24,7 +24,6 @@ export function CustomerFields({form}: {form: UseFormReturn<CustomerFormValues>}
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus('phone')}
       />
       <FormTextField
@@ -34,7 +33,6 @@ export function CustomerFields({form}: {form: UseFormReturn<CustomerFormValues>}
         hint={t('form.phoneHint')}
         inputMode="tel"
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus('email')}
       />
       <FormTextField

@@ -89,6 +89,16 @@ it('omits a recent address whose number only contains the typed one', async () =
   expect(screen.queryByRole('button', {name: /Redfern/})).toBeNull();
 });
 
+it('keeps the text of an address search across steps', async () => {
+  await openAddresses();
+  await fillField('Drop-off address', '3/45 bourke');
+
+  await pressButton('Back');
+  await pressButton('Next: Addresses');
+
+  expect(await screen.findByLabelText('Drop-off address')).toHaveDisplayValue('3/45 bourke');
+});
+
 it('keeps the address when a delivery becomes a collection', async () => {
   await openItems();
 

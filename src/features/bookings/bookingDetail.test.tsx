@@ -1,4 +1,4 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import type {Booking} from '@/shared/api/generated/api.schemas';
 import {
@@ -7,7 +7,7 @@ import {
   buildBulkResult,
 } from '../../../dev/fake-api/responses/bookings';
 import {fillField, openTab, pressButton, renderApp} from '../../../test/renderApp';
-import {api, socketServer} from '../../../test/testEnvironment';
+import {api, services, socketServer} from '../../../test/testEnvironment';
 
 const inTransit: Partial<Booking> = {
   status: 'in_transit',
@@ -125,4 +125,24 @@ it('says when someone else has deleted the booking', async () => {
 
   expect(await screen.findByText('Someone else has deleted this.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Update status'})).toBeNull();
+});
+
+it('says that a booking has no size instead of showing zeros', async () => {
+  await openBooking({
+    items: [{description: 'Carton', qty: 1, weightKg: 0, volumeM3: 0}],
+    totalWeightKg: 0,
+    totalVolumeM3: 0,
+  });
+
+  expect(await screen.findByText('No weight or volume')).toBeOnTheScreen();
+  expect(screen.queryByText(/0 kg/)).toBeNull();
+});
+
+it('hides an open sheet when a notification opens a conversation', async () => {
+  await openBooking(inTransit);
+  await selectStatus(/^Failed/);
+
+  await act(() => services.pushGateway.dispatchTap({type: 'conversation', id: 'conversation-1'}));
+
+  await waitFor(() => expect(screen.queryByRole('heading', {name: 'Update status'})).toBeNull());
 });

@@ -74,3 +74,25 @@ it('explains why the last administrator cannot become a dispatcher', async () =>
 
   expect(await screen.findByText(/only active administrator/)).toBeOnTheScreen();
 });
+
+it('saves a correction made after a create whose response was lost', async () => {
+  api.setResponse('POST /staff', dispatcher);
+  api.setResponse('PATCH /staff/*', dispatcher);
+  api.setResponse('POST /staff/*/password', undefined);
+  await pressButton('New staff account');
+  await fillField('Full name', 'Sam Reid');
+  await fillField('Email', 'sam@example.com');
+  await fillField('Password', 'a new passphrase');
+  api.setReachable(false);
+  await pressButton('Issue account');
+  await screen.findByText(/This needs a connection/);
+  api.setReachable(true);
+
+  await fillField('Email', 'sam.reid@example.com');
+  await pressButton('Issue account');
+  await screen.findByRole('button', {name: 'New staff account'});
+
+  expect(api.getRequests('PATCH /staff/*')).toMatchObject([
+    {body: {email: 'sam.reid@example.com'}},
+  ]);
+});

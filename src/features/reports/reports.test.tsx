@@ -6,12 +6,16 @@ import {api} from '../../../test/testEnvironment';
 
 const ENDPOINT = 'GET /reports/delivery-time';
 
-async function openDeliveryTimeReport(totals = {early: 1, onTime: 8, late: 1}) {
+function setReportTotals(totals: DeliveryTimeReport['totals']) {
   api.setResponse<DeliveryTimeReport>(ENDPOINT, {
     totals,
     rows: [{key: 'driver-1', label: 'Mia Thompson', ...totals}],
     days: [{key: getToday(), label: getToday(), ...totals}],
   });
+}
+
+async function openDeliveryTimeReport(totals = {early: 1, onTime: 8, late: 1}) {
+  setReportTotals(totals);
   await renderApp();
   await openDrawerEntry('Reports');
   await pressButton(/^Delivery time/);
@@ -69,4 +73,14 @@ it('shows an empty state when every total is zero', async () => {
   await openDeliveryTimeReport({early: 0, onTime: 0, late: 0});
 
   expect(await screen.findByText('Nothing delivered in this range')).toBeOnTheScreen();
+});
+
+it('shows current figures on returning from a booking list', async () => {
+  await openDeliveryTimeReport();
+  await pressButton(/^Mia Thompson/);
+  setReportTotals({early: 0, onTime: 3, late: 1});
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('75%')).toBeOnTheScreen();
 });

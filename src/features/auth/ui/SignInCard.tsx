@@ -33,7 +33,6 @@ export function SignInCard(): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <FormPasswordField

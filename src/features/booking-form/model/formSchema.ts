@@ -30,6 +30,8 @@ export const bookingFormSchema: ObjectSchema<BookingFormValues> = object({
   useWarehouse: boolean().defined(),
   pickupAddress: createAddressRule('pickup'),
   dropoffAddress: createAddressRule('dropoff'),
+  pickupSearchText: string().defined(),
+  dropoffSearchText: string().defined(),
   contactName: createTextRule(),
   contactPhone: createPhoneRule(),
   notes: createTextRule(1000),

@@ -20,6 +20,9 @@ export interface BookingFormValues {
   useWarehouse: boolean;
   pickupAddress: Address | null;
   dropoffAddress: Address | null;
+  /** The text of an address search, until a suggestion is chosen. It is never sent. */
+  pickupSearchText: string;
+  dropoffSearchText: string;
   contactName: string;
   contactPhone: string;
   notes: string;
@@ -60,6 +63,8 @@ export function createEmptyValues(customerId = '', date?: string): BookingFormVa
     useWarehouse: true,
     pickupAddress: null,
     dropoffAddress: null,
+    pickupSearchText: '',
+    dropoffSearchText: '',
     contactName: '',
     contactPhone: '',
     notes: '',
@@ -83,6 +88,8 @@ export function toFormValues(booking: Booking): BookingFormValues {
     useWarehouse,
     pickupAddress: warehouseEnd === 'pickup' ? null : booking.pickupAddress,
     dropoffAddress: warehouseEnd === 'dropoff' ? null : booking.dropoffAddress,
+    pickupSearchText: '',
+    dropoffSearchText: '',
     contactName: booking.contactName ?? '',
     contactPhone: formatPhone(booking.contactPhone ?? ''),
     notes: booking.notes ?? '',

@@ -41,7 +41,7 @@ export interface BookingFormModel extends Omit<FormSteps, 'openStep'> {
 }
 
 export function useBookingForm(options: BookingFormOptions): BookingFormModel {
-  const {t} = useTranslation('bookingForm');
+  const {t} = useTranslation(['bookingForm', 'common']);
   const navigation = useAppNavigation();
   // The context depends on the form's own customerId, so it cannot be passed to useForm directly.
   const validationContext = useRef({isBusiness: false});
@@ -104,7 +104,7 @@ export function useBookingForm(options: BookingFormOptions): BookingFormModel {
   async function reloadForm(): Promise<void> {
     await reloadBooking();
     saving.reset();
-    showToast(t('reloaded'));
+    showToast(t('common:reloaded'));
   }
 
   return {

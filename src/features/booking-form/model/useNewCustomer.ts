@@ -1,4 +1,5 @@
 import {yupResolver} from '@hookform/resolvers/yup';
+import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useForm, type UseFormReturn} from 'react-hook-form';
 import {
@@ -8,8 +9,9 @@ import {
   type CustomerFormValues,
 } from '@/entities/customer/customerForm';
 import {useSaveCustomer} from '@/entities/customer/useSaveCustomer';
-import type {Customer} from '@/shared/api/generated/api.schemas';
+import type {Customer, NewCustomer} from '@/shared/api/generated/api.schemas';
 import {applyFieldErrors} from '@/shared/forms/applyFieldErrors';
+import {useRetryableCreate} from '@/shared/forms/useRetryableCreate';
 import {useServices} from '@/shared/services/useServices';
 
 export interface NewCustomerForm {
@@ -28,7 +30,12 @@ export interface NewCustomerForm {
 export function useNewCustomer(): NewCustomerForm {
   const {createId} = useServices();
   const [draftId, setDraftId] = useState<string | null>(null);
-  const mutation = useSaveCustomer();
+  const {mutateAsync: sendCustomer} = useSaveCustomer();
+  const createRecord = useRetryableCreate();
+  const mutation = useMutation({
+    mutationFn: (fields: NewCustomer & {id: string}) =>
+      createRecord(updatedAt => sendCustomer({...fields, updatedAt})),
+  });
   const form = useForm<CustomerFormValues>({
     defaultValues: toCustomerFormValues(),
     resolver: yupResolver(customerFormSchema),

@@ -1,9 +1,10 @@
 import {useMutation, useQueryClient, type UseMutationResult} from '@tanstack/react-query';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {isFinalStatus} from '@/entities/booking/bookingStatus';
 import {getBookingQueryKey} from '@/entities/booking/useBooking';
-import type {Booking, NewBooking, Quote} from '@/shared/api/generated/api.schemas';
+import type {Booking, Quote} from '@/shared/api/generated/api.schemas';
 import {createBooking, quoteBooking, updateBooking} from '@/shared/api/generated/booking-editor';
+import {useRetryableCreate} from '@/shared/forms/useRetryableCreate';
 import {parseMoney} from '@/shared/lib/money';
 import {useServices} from '@/shared/services/useServices';
 import type {BookingFormValues} from './formValues';
@@ -19,15 +20,7 @@ export function useSaveBooking(
   const queryClient = useQueryClient();
   const {createId} = useServices();
   const [newBookingId] = useState(() => createId());
-  const hasAttemptedCreation = useRef(false);
-
-  async function createOnce(fields: NewBooking): Promise<Booking> {
-    const isRetry = hasAttemptedCreation.current;
-    hasAttemptedCreation.current = true;
-    const created = await createBooking({...fields, id: newBookingId});
-    // An attempt whose response was lost may have stored values that have been changed since.
-    return isRetry ? updateBooking(created.id, {...fields, updatedAt: created.updatedAt}) : created;
-  }
+  const createRecord = useRetryableCreate();
 
   async function saveBooking(values: BookingFormValues): Promise<SavedBooking> {
     if (booking && isFinalStatus(booking.status)) {
@@ -40,9 +33,14 @@ export function useSaveBooking(
         ? reviewedQuote
         : await quoteBooking({...toQuoteRequest(values), bookingId: booking?.id});
     const fields = toBookingFields(values, quote.amount);
-    return booking
-      ? updateBooking(booking.id, {...fields, updatedAt: booking.updatedAt})
-      : createOnce(fields);
+    if (booking) {
+      return updateBooking(booking.id, {...fields, updatedAt: booking.updatedAt});
+    }
+    return createRecord<SavedBooking>(updatedAt =>
+      updatedAt
+        ? updateBooking(newBookingId, {...fields, updatedAt})
+        : createBooking({...fields, id: newBookingId}),
+    );
   }
 
   return useMutation({

@@ -15,6 +15,7 @@ export function AddressCard({end}: {end: 'pickup' | 'dropoff'}): ReactElement {
     name: ['kind', 'useWarehouse', 'customerId'],
   });
   const {field, fieldState} = useController({control, name: `${end}Address`});
+  const searchText = useController({control, name: `${end}SearchText`}).field;
   const error = fieldState.error?.message;
   const canBeWarehouse = getWarehouseEnd(kind) === end;
   const isWarehouse = canBeWarehouse && useWarehouse;
@@ -32,6 +33,8 @@ export function AddressCard({end}: {end: 'pickup' | 'dropoff'}): ReactElement {
           value={field.value}
           error={error}
           onChange={field.onChange}
+          initialSearchText={searchText.value}
+          onSearchTextChange={searchText.onChange}
         />
       )}
     </FormCard>

@@ -24,7 +24,6 @@ export function AddressesStep(): ReactElement {
           autoCapitalize="words"
           autoCorrect={false}
           returnKeyType="next"
-          submitBehavior="submit"
           onSubmitEditing={() => setFocus('contactPhone')}
         />
         <FormTextField

@@ -41,7 +41,6 @@ export function ItemCard({index, example, onRemove}: ItemCardProps): ReactElemen
         aria-label={t('items.fieldLabel', {number, field: t('items.description')})}
         placeholder={example}
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus(`items.${index}.qty`)}
       />
       <Columns>
@@ -58,7 +57,6 @@ export function ItemCard({index, example, onRemove}: ItemCardProps): ReactElemen
               inputMode={field === 'qty' ? 'numeric' : 'decimal'}
               selectTextOnFocus
               returnKeyType={nextField ? 'next' : 'done'}
-              submitBehavior={nextField ? 'submit' : 'blurAndSubmit'}
               onSubmitEditing={() => nextField && setFocus(`items.${index}.${nextField}`)}
             />
           );

@@ -13,11 +13,14 @@ export function KindControl(): ReactElement {
   const kind = useWatch({control, name: 'kind'});
 
   function changeKind(nextKind: BookingKind): void {
-    const {useWarehouse, pickupAddress, dropoffAddress} = getValues();
+    const {useWarehouse, pickupAddress, dropoffAddress, pickupSearchText, dropoffSearchText} =
+      getValues();
     // The warehouse moves to the other end, so the customer's address takes its position.
     if (useWarehouse && nextKind !== kind) {
       setValue('pickupAddress', dropoffAddress);
       setValue('dropoffAddress', pickupAddress);
+      setValue('pickupSearchText', dropoffSearchText);
+      setValue('dropoffSearchText', pickupSearchText);
     }
     setValue('kind', nextKind, {shouldDirty: true});
   }

@@ -7,7 +7,8 @@ import User from 'lucide-react-native/icons/user';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatShortAddress} from '@/entities/address/formatAddress';
-import {formatDistance, formatVolume, formatWeight} from '@/shared/lib/numbers';
+import {formatSize} from '@/entities/booking/formatBooking';
+import {formatDistance} from '@/shared/lib/numbers';
 import {joinParts} from '@/shared/lib/text';
 import {TextButton} from '@/shared/ui/buttons/TextButton';
 import {Card} from '@/shared/ui/display/Card';
@@ -90,9 +91,7 @@ export function SummaryCard({
             t(`bookingTerms:jobType.${values.jobType}`),
           )}
           subtitle={joinParts(
-            volumeM3 > 0 && formatVolume(volumeM3),
-            weightKg > 0 && formatWeight(weightKg),
-            volumeM3 + weightKg === 0 && t('review.noSize'),
+            formatSize(volumeM3, weightKg),
             values.shippingLabel && t('items.labels'),
           )}
           trailing={renderEditButton('items')}

@@ -1,8 +1,7 @@
 import {sumBy} from 'es-toolkit';
-import {BookingStatus, type Booking, type StatusCounts} from '@/shared/api/generated/api.schemas';
+import {formatSize} from '@/entities/booking/formatBooking';
+import type {Booking} from '@/shared/api/generated/api.schemas';
 import {i18n} from '@/shared/i18n/i18n';
-import {formatVolume, formatWeight} from '@/shared/lib/numbers';
-import {joinParts} from '@/shared/lib/text';
 
 export function getBookingIds(bookings: Booking[]): string[] {
   return bookings.map(booking => booking.id);
@@ -14,15 +13,8 @@ export function formatSubject(bookings: Booking[]): string {
 }
 
 export function formatTotalSize(bookings: Booking[]): string {
-  return joinParts(
-    formatVolume(sumBy(bookings, booking => booking.totalVolumeM3)),
-    formatWeight(sumBy(bookings, booking => booking.totalWeightKg)),
+  return formatSize(
+    sumBy(bookings, booking => booking.totalVolumeM3),
+    sumBy(bookings, booking => booking.totalWeightKg),
   );
-}
-
-export function sumStatusCounts(
-  counts: StatusCounts,
-  statuses: BookingStatus[] = Object.values(BookingStatus),
-): number {
-  return sumBy(statuses, status => counts[status]);
 }

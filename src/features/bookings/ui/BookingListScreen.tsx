@@ -1,11 +1,11 @@
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {sumStatusCounts} from '@/entities/booking/bookingStatus';
 import {useBookingList} from '@/entities/booking/useBookingList';
 import {joinParts} from '@/shared/lib/text';
 import type {ScreenProps} from '@/shared/navigation/paramLists';
 import {EmptyState} from '@/shared/ui/feedback/EmptyState';
-import {sumStatusCounts} from '../model/bookingSummary';
 import {createSelectionStore} from '../model/selectionStore';
 import {BookingCards} from './BookingCards';
 import {SelectableScreen} from './SelectableScreen';

@@ -1,11 +1,11 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {sumStatusCounts} from '@/entities/booking/bookingStatus';
 import {formatDate} from '@/shared/lib/formatDate';
 import {Button} from '@/shared/ui/buttons/Button';
 import {Columns} from '@/shared/ui/layout/Columns';
 import {Sheet} from '@/shared/ui/sheets/Sheet';
-import {sumStatusCounts} from '../model/bookingSummary';
 import type {DayBookings} from '../model/useDayBookings';
 import {FilterSections} from './FilterSections';
 

@@ -2,10 +2,10 @@ import Barcode from 'lucide-react-native/icons/barcode';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {formatSize} from '@/entities/booking/formatBooking';
 import type {Booking} from '@/shared/api/generated/api.schemas';
 import {formatMoney} from '@/shared/lib/money';
-import {formatDistance, formatVolume, formatWeight} from '@/shared/lib/numbers';
-import {joinParts} from '@/shared/lib/text';
+import {formatDistance} from '@/shared/lib/numbers';
 import {AppText} from '@/shared/ui/AppText';
 import {Button} from '@/shared/ui/buttons/Button';
 import {Card} from '@/shared/ui/display/Card';
@@ -25,12 +25,11 @@ export function JobCard({booking}: {booking: Booking}): ReactElement {
       {items.map(({qty, description, volumeM3, weightKg}, index) => (
         <View key={index} accessible>
           <AppText variant="rowTitle">{t('detail.item', {qty, description})}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {t('detail.itemSize', {
-              count: qty,
-              size: joinParts(formatVolume(volumeM3), formatWeight(weightKg)),
-            })}
-          </AppText>
+          {volumeM3 + weightKg > 0 && (
+            <AppText variant="caption" color="textSecondary">
+              {t('detail.itemSize', {count: qty, size: formatSize(volumeM3, weightKg)})}
+            </AppText>
+          )}
         </View>
       ))}
       <Divider />

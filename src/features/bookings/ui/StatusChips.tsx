@@ -1,10 +1,10 @@
 import {useEffect, useRef, useState, type ComponentRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {sumStatusCounts} from '@/entities/booking/bookingStatus';
 import {BookingStatus, type StatusCounts} from '@/shared/api/generated/api.schemas';
 import {Chip} from '@/shared/ui/inputs/Chip';
 import {ScrollRow} from '@/shared/ui/layout/ScrollRow';
-import {sumStatusCounts} from '../model/bookingSummary';
 
 /** Leaves the chip before the selected one in view. */
 const SCROLL_MARGIN = 140;

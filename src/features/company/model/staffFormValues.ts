@@ -8,7 +8,7 @@ export const staffFormSchema = object({
   name: requireValue(createTextRule(), i18n.t('company:staffForm.nameRequired')),
   email: requireValue(createEmailRule(), i18n.t('company:staffForm.emailRequired')),
   role: string<StaffRole>().required(),
-  password: string().defined().when('$isNewAccount', {is: true, then: createPasswordRule}),
+  password: string().defined().when('$isNewRecord', {is: true, then: createPasswordRule}),
 });
 
 export type StaffFormValues = InferType<typeof staffFormSchema>;

@@ -43,18 +43,19 @@ export function useCompanyForm({name, phone, depotAddress}: Company): CompanyFor
 
   const mutation = useMutation({
     mutationFn: (input: CompanyInput) => saveCompany(input),
-    onSuccess() {
-      showToast(i18n.t('company:details.saved'));
-      allowLeaving();
-      navigation.goBack();
-    },
+    onSuccess: () => showToast(i18n.t('company:details.saved')),
     onError: error => applyFieldErrors(form, error),
     meta: {changes: ['company', 'bookings', 'routes']},
   });
 
+  function closeScreen(): void {
+    allowLeaving();
+    navigation.goBack();
+  }
+
   function saveDetails(values: CompanyFormValues): void {
     if (values.depotAddress) {
-      mutation.mutate({...values, depotAddress: values.depotAddress});
+      mutation.mutate({...values, depotAddress: values.depotAddress}, {onSuccess: closeScreen});
     }
   }
 

@@ -1,86 +1,74 @@
 import {yupResolver} from '@hookform/resolvers/yup';
-import {useMutation} from '@tanstack/react-query';
-import {useState} from 'react';
-import {useForm, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {hasErrorCode} from '@/shared/api/ApiError';
 import type {StaffUser} from '@/shared/api/generated/api.schemas';
-import {createStaffUser, listStaffUsers, updateStaffUser} from '@/shared/api/generated/staff';
-import {applyFieldErrors} from '@/shared/forms/applyFieldErrors';
-import {useDiscardGuard} from '@/shared/forms/useDiscardGuard';
+import {
+  createStaffUser,
+  listStaffUsers,
+  resetStaffPassword,
+  updateStaffUser,
+} from '@/shared/api/generated/staff';
+import {useRecordForm, type RecordForm} from '@/shared/forms/useRecordForm';
 import {useAppNavigation} from '@/shared/navigation/paramLists';
-import {useServices} from '@/shared/services/useServices';
 import {useCurrentUser} from '@/shared/session/useCurrentUser';
-import {showErrorToast, showToast} from '@/shared/ui/feedback/toastStore';
+import {showToast} from '@/shared/ui/feedback/toastStore';
 import {requestConfirmation} from '@/shared/ui/sheets/confirmationStore';
 import {staffFormSchema, toStaffFormValues, type StaffFormValues} from './staffFormValues';
 
-interface StaffFormState {
-  form: UseFormReturn<StaffFormValues>;
-  error: Error | null;
-  isSaving: boolean;
-  submit: () => void;
-  /** Loads the latest version after a conflict, and keeps the fields that the user changed. */
-  reload: () => void;
+async function loadStaffUser(id: string): Promise<StaffUser> {
+  const user = (await listStaffUsers()).items.find(item => item.id === id);
+  if (!user) {
+    throw new Error(`GET /staff has no user with id ${id}`);
+  }
+  return user;
 }
 
-export function useStaffForm(initialUser: StaffUser | undefined): StaffFormState {
-  const {t} = useTranslation('company');
-  const navigation = useAppNavigation();
-  const isOwnAccount = useCurrentUser().id === initialUser?.id;
-  const [newUserId] = useState(useServices().createId);
-  const [savedUser, setSavedUser] = useState(initialUser);
-  const form = useForm<StaffFormValues>({
-    defaultValues: toStaffFormValues(initialUser),
-    context: {isNewAccount: !savedUser},
-    resolver: yupResolver(staffFormSchema),
-  });
-  const {allowLeaving} = useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
+async function saveStaffUser(
+  {password, ...fields}: StaffFormValues,
+  id: string,
+  updatedAt?: string,
+): Promise<StaffUser> {
+  if (!updatedAt) {
+    return createStaffUser({...fields, id, password});
+  }
+  const user = await updateStaffUser(id, {...fields, updatedAt});
+  // Only a retried create has a password here.
+  if (password !== '') {
+    await resetStaffPassword(id, {password});
+  }
+  return user;
+}
 
-  const mutation = useMutation({
-    mutationFn: ({password, ...fields}: StaffFormValues) =>
-      savedUser
-        ? updateStaffUser(savedUser.id, {...fields, updatedAt: savedUser.updatedAt})
-        : createStaffUser({...fields, id: newUserId, password}),
-    onSuccess({name, role}) {
-      showToast(savedUser ? t('staffForm.saved') : t('staffForm.issued', {name}));
-      allowLeaving();
-      if (isOwnAccount && role !== 'admin') {
+export function useStaffForm(user: StaffUser | undefined): RecordForm<StaffFormValues> {
+  const {t} = useTranslation('company', {keyPrefix: 'staffForm'});
+  const navigation = useAppNavigation();
+  const isOwnAccount = useCurrentUser().id === user?.id;
+
+  function isOwnDemotion({role}: Pick<StaffUser, 'role'>): boolean {
+    return isOwnAccount && role !== 'admin';
+  }
+
+  return useRecordForm<StaffUser, StaffFormValues>({
+    initialRecord: user,
+    resolver: yupResolver(staffFormSchema),
+    changes: ['staff', 'conversations'],
+    toFormValues: toStaffFormValues,
+    loadRecord: loadStaffUser,
+    confirmSave: async values =>
+      !isOwnDemotion(values) ||
+      requestConfirmation({
+        title: t('demotionTitle'),
+        message: t('demotionMessage'),
+        confirmLabel: t('demotionConfirm'),
+        isDestructive: true,
+      }),
+    saveRecord: saveStaffUser,
+    onSaved(savedUser) {
+      showToast(user ? t('saved') : t('issued', {name: savedUser.name}));
+      if (isOwnDemotion(savedUser)) {
         navigation.popToTop();
       } else {
         navigation.goBack();
       }
     },
-    onError: error => applyFieldErrors(form, error),
-    meta: {changes: ['staff', 'conversations']},
   });
-
-  async function saveAccount(values: StaffFormValues): Promise<void> {
-    const isOwnDemotion = isOwnAccount && values.role !== 'admin';
-    const demotionConfirmation = {
-      title: t('staffForm.demotionTitle'),
-      message: t('staffForm.demotionMessage'),
-      confirmLabel: t('staffForm.demotionConfirm'),
-      isDestructive: true,
-    };
-    if (!isOwnDemotion || (await requestConfirmation(demotionConfirmation))) {
-      mutation.mutate(values);
-    }
-  }
-
-  async function reloadAccount(): Promise<void> {
-    const {items} = await listStaffUsers();
-    const latestUser = items.find(user => user.id === savedUser?.id) ?? savedUser;
-    setSavedUser(latestUser);
-    form.reset(toStaffFormValues(latestUser), {keepDirtyValues: true});
-    mutation.reset();
-  }
-
-  return {
-    form,
-    error: hasErrorCode(mutation.error, 'email_in_use') ? null : mutation.error,
-    isSaving: mutation.isPending,
-    submit: () => void form.handleSubmit(saveAccount)(),
-    reload: () => void reloadAccount().catch(showErrorToast),
-  };
 }

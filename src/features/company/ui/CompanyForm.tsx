@@ -32,7 +32,6 @@ export function CompanyForm({company}: {company: Company}): ReactElement {
             autoCapitalize="words"
             autoCorrect={false}
             returnKeyType="next"
-            submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('phone')}
           />
           <FormTextField

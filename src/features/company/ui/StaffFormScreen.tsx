@@ -3,10 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {FormPasswordField} from '@/shared/forms/FormPasswordField';
 import {FormTextField} from '@/shared/forms/FormTextField';
 import {PASSWORD_HINT} from '@/shared/forms/passwordRule';
+import {RecordFormFooter} from '@/shared/forms/RecordFormFooter';
 import type {ScreenProps} from '@/shared/navigation/paramLists';
-import {Button} from '@/shared/ui/buttons/Button';
 import {Card} from '@/shared/ui/display/Card';
-import {ErrorNotice} from '@/shared/ui/feedback/ErrorNotice';
 import {Notice} from '@/shared/ui/feedback/Notice';
 import {FormContent} from '@/shared/ui/layout/FormContent';
 import {Screen} from '@/shared/ui/layout/Screen';
@@ -16,20 +15,14 @@ import {RoleCard} from './RoleCard';
 export function StaffFormScreen({route}: ScreenProps<'StaffForm'>): ReactElement {
   const {t} = useTranslation('company');
   const user = route.params?.user;
-  const {form, error, isSaving, submit, reload} = useStaffForm(user);
+  const state = useStaffForm(user);
+  const {form} = state;
   return (
     <Screen
       title={t(user ? 'staffForm.editTitle' : 'staffForm.newTitle')}
       leading="close"
       footer={
-        <>
-          <ErrorNotice error={error} onReload={reload} />
-          <Button
-            label={t(user ? 'staffForm.save' : 'staff.issue')}
-            isLoading={isSaving}
-            onPress={submit}
-          />
-        </>
+        <RecordFormFooter state={state} submitLabel={t(user ? 'staffForm.save' : 'staff.issue')} />
       }>
       <FormContent>
         <Card>
@@ -41,7 +34,6 @@ export function StaffFormScreen({route}: ScreenProps<'StaffForm'>): ReactElement
             autoComplete="off"
             autoCorrect={false}
             returnKeyType="next"
-            submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('email')}
           />
           <FormTextField

@@ -2,6 +2,7 @@ import Package from 'lucide-react-native/icons/package';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {sumStatusCounts, UNFINISHED_STATUSES} from '@/entities/booking/bookingStatus';
 import type {BookingListQuery} from '@/entities/booking/useBookingList';
 import {formatNumber} from '@/shared/lib/numbers';
 import {Card} from '@/shared/ui/display/Card';
@@ -24,8 +25,8 @@ export function BookingHistorySummary({query}: {query: BookingListQuery}): React
     );
   }
 
-  const openCount = counts.pending + counts.assigned + counts.in_transit;
-  const totalCount = openCount + counts.delivered + counts.failed + counts.cancelled;
+  const openCount = sumStatusCounts(counts, UNFINISHED_STATUSES);
+  const totalCount = sumStatusCounts(counts);
   if (totalCount === 0) {
     return (
       <Card variant="rows">

@@ -1,9 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {Chip} from '@/shared/ui/inputs/Chip';
-import {SearchField} from '@/shared/ui/inputs/SearchField';
-import {ScrollRow} from '@/shared/ui/layout/ScrollRow';
+import {FilterBar} from '@/shared/ui/inputs/FilterBar';
 import {CLIENT_TYPE_FILTERS, type CustomerSearch} from '../model/useCustomerSearch';
 
 export function CustomerFilters({
@@ -14,27 +11,13 @@ export function CustomerFilters({
 }: CustomerSearch): ReactElement {
   const {t} = useTranslation('customers');
   return (
-    <>
-      <SearchField
-        label={t('search')}
-        value={searchText}
-        onChangeText={setSearchText}
-        style={styles.search}
-      />
-      <ScrollRow>
-        {CLIENT_TYPE_FILTERS.map(filter => (
-          <Chip
-            key={filter}
-            label={t(`clientType.${filter}`)}
-            isSelected={filter === clientType}
-            onPress={() => setClientType(filter)}
-          />
-        ))}
-      </ScrollRow>
-    </>
+    <FilterBar
+      searchLabel={t('search')}
+      searchText={searchText}
+      onSearchTextChange={setSearchText}
+      options={CLIENT_TYPE_FILTERS.map(value => ({value, label: t(`clientType.${value}`)}))}
+      value={clientType}
+      onChange={setClientType}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  search: {marginHorizontal: 16, marginTop: 12},
-});

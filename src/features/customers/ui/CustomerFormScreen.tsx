@@ -2,21 +2,15 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCustomer} from '@/entities/customer/useCustomer';
 import type {ScreenProps} from '@/shared/navigation/paramLists';
-import {LoadFailure} from '@/shared/ui/feedback/LoadFailure';
-import {SectionsSkeleton} from '@/shared/ui/feedback/SectionsSkeleton';
-import {Screen} from '@/shared/ui/layout/Screen';
+import {LoadingScreen} from '@/shared/ui/layout/LoadingScreen';
 import {CustomerForm} from './CustomerForm';
 
 export function CustomerFormScreen({route}: ScreenProps<'CustomerForm'>): ReactElement {
   const {t} = useTranslation('customers');
   const customerId = route.params?.customerId;
-  const {data: customer, error, refetch} = useCustomer(customerId);
-  if (customer || !customerId) {
-    return <CustomerForm customer={customer} />;
+  const query = useCustomer(customerId);
+  if (customerId && !query.data) {
+    return <LoadingScreen title={t('form.editTitle')} leading="close" query={query} />;
   }
-  return (
-    <Screen title={t('form.editTitle')} leading="close">
-      {error ? <LoadFailure error={error} onRetry={() => void refetch()} /> : <SectionsSkeleton />}
-    </Screen>
-  );
+  return <CustomerForm customer={query.data} />;
 }

@@ -17,7 +17,9 @@ export function SummaryTiles({summary}: {summary: DispatchSummary}): ReactElemen
         label={t('driversOnline')}
         value={formatNumber(summary.onlineDriverCount)}
         caption={t('driverTotal', {driverCount: summary.driverCount})}
-        onPress={() => navigation.navigate('Drivers')}
+        onPress={() =>
+          navigation.navigate('Drivers', summary.onlineDriverCount > 0 ? {presence: 'online'} : {})
+        }
       />
       <SummaryTile
         label={t('vehiclesActive')}

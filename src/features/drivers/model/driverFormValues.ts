@@ -37,7 +37,7 @@ export const driverFormSchema = object({
       i18n.t('errors:invalid_bank_account'),
       text => !text || isValidBankAccount(text),
     )
-    .when('$isNewDriver', {
+    .when('$isNewRecord', {
       is: true,
       then: rule => requireValue(rule, i18n.t('errors:invalid_bank_account')),
     }),

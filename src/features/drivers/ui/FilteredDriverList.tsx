@@ -1,14 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import type {DriverSummary} from '@/shared/api/generated/api.schemas';
 import {useToday} from '@/shared/lib/useToday';
 import {useIsAdmin} from '@/shared/session/useCurrentUser';
 import {NoResults} from '@/shared/ui/feedback/NoResults';
-import {Chip} from '@/shared/ui/inputs/Chip';
-import {SearchField} from '@/shared/ui/inputs/SearchField';
+import {FilterBar} from '@/shared/ui/inputs/FilterBar';
 import {CardList} from '@/shared/ui/layout/CardList';
-import {ScrollRow} from '@/shared/ui/layout/ScrollRow';
 import {PRESENCE_FILTERS, useDriverFilters, type PresenceFilter} from '../model/useDriverFilters';
 import {DriverCard} from './DriverCard';
 
@@ -30,23 +27,18 @@ export function FilteredDriverList({
   const visibleDrivers = filters.driversByPresence[filters.presence];
   return (
     <>
-      <SearchField
-        label={t('search')}
-        value={filters.searchText}
-        onChangeText={filters.setSearchText}
-        style={styles.search}
+      <FilterBar
+        searchLabel={t('search')}
+        searchText={filters.searchText}
+        onSearchTextChange={filters.setSearchText}
+        options={PRESENCE_FILTERS.map(value => ({
+          value,
+          label: t(`presenceFilters.${value}`),
+          count: filters.driversByPresence[value].length,
+        }))}
+        value={filters.presence}
+        onChange={filters.setPresence}
       />
-      <ScrollRow>
-        {PRESENCE_FILTERS.map(presence => (
-          <Chip
-            key={presence}
-            label={t(`presenceFilters.${presence}`)}
-            count={filters.driversByPresence[presence].length}
-            isSelected={presence === filters.presence}
-            onPress={() => filters.setPresence(presence)}
-          />
-        ))}
-      </ScrollRow>
       {visibleDrivers.length === 0 ? (
         <NoResults onClear={filters.clearFilters} />
       ) : (
@@ -61,7 +53,3 @@ export function FilteredDriverList({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: {marginHorizontal: 16, marginTop: 12},
-});

@@ -19,7 +19,6 @@ export function PaymentFields({
         maxDigitCount={6}
         isValid={isValidBsb}
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('bankAccount')}
       />
       <DigitsField

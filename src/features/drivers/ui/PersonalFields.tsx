@@ -19,7 +19,6 @@ export function PersonalFields({form}: Pick<DriverFormState, 'form'>): ReactElem
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('phone')}
       />
       <DigitsField

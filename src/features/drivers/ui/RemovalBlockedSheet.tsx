@@ -3,6 +3,7 @@ import Route from 'lucide-react-native/icons/route';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {UNFINISHED_STATUSES} from '@/entities/booking/bookingStatus';
 import type {DriverSummary, DriverWork} from '@/shared/api/generated/api.schemas';
 import {getErrorCodeMessage} from '@/shared/api/getErrorMessage';
 import {formatDate} from '@/shared/lib/formatDate';
@@ -33,7 +34,7 @@ export function RemovalBlockedSheet({
     navigation.navigate('BookingList', {
       title: t('removal.bookingsTitle'),
       subtitle: driver.name,
-      filters: {driverId: [driver.id], status: ['pending', 'assigned', 'in_transit']},
+      filters: {driverId: [driver.id], status: UNFINISHED_STATUSES},
     });
   }
 

@@ -1,7 +1,7 @@
-import {sum} from 'es-toolkit';
 import Package from 'lucide-react-native/icons/package';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {sumStatusCounts, UNFINISHED_STATUSES} from '@/entities/booking/bookingStatus';
 import {useBookingList} from '@/entities/booking/useBookingList';
 import type {DriverSummary, StatusCounts} from '@/shared/api/generated/api.schemas';
 import {useToday} from '@/shared/lib/useToday';
@@ -16,8 +16,8 @@ export function TodayBookingsRow({driver}: {driver: DriverSummary}): ReactElemen
   const title = t('profile.todayBookings');
 
   function describeProgress(counts: StatusCounts): string {
-    const finishedCount = sum([counts.delivered, counts.failed, counts.cancelled]);
-    const bookingCount = sum([finishedCount, counts.pending, counts.assigned, counts.in_transit]);
+    const bookingCount = sumStatusCounts(counts);
+    const finishedCount = bookingCount - sumStatusCounts(counts, UNFINISHED_STATUSES);
     return bookingCount === 0
       ? t('profile.nothingToday')
       : t('profile.todayProgress', {finishedCount, bookingCount});

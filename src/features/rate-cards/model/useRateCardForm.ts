@@ -1,9 +1,7 @@
 import {yupResolver} from '@hookform/resolvers/yup';
-import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import type {RateCard} from '@/shared/api/generated/api.schemas';
 import {createRateCard, getRateCard, updateRateCard} from '@/shared/api/generated/rate-cards';
-import {invalidateResources} from '@/shared/api/queryClient';
 import {useRecordForm, type RecordForm} from '@/shared/forms/useRecordForm';
 import {useAppNavigation} from '@/shared/navigation/paramLists';
 import {showToast} from '@/shared/ui/feedback/toastStore';
@@ -26,16 +24,15 @@ function saveRateCard(
 export function useRateCardForm(rateCard: RateCard | undefined): RecordForm<RateCardFormValues> {
   const {t} = useTranslation('rateCards');
   const navigation = useAppNavigation();
-  const queryClient = useQueryClient();
 
   return useRecordForm({
     initialRecord: rateCard,
     resolver: yupResolver(rateCardFormSchema),
+    changes: ['rateCards'],
     toFormValues: toRateCardFormValues,
     loadRecord: getRateCard,
     saveRecord: saveRateCard,
     onSaved() {
-      invalidateResources(queryClient, ['rateCards']);
       showToast(t('form.saved'));
       navigation.goBack();
     },

@@ -20,10 +20,7 @@ export function DeleteRateCardButton({
   const {t} = useTranslation('rateCards');
   const deletion = useMutation({
     mutationFn: () => deleteRateCard(rateCard.id),
-    onSuccess() {
-      showToast(t('deletion.done'));
-      onDeleted();
-    },
+    onSuccess: () => showToast(t('deletion.done')),
     onError: showErrorToast,
     meta: {changes: ['rateCards']},
   });
@@ -36,7 +33,7 @@ export function DeleteRateCardButton({
       isDestructive: true,
     });
     if (isConfirmed) {
-      deletion.mutate();
+      deletion.mutate(undefined, {onSuccess: onDeleted});
     }
   }
 

@@ -15,12 +15,11 @@ export function RateCardFields({form}: {form: UseFormReturn<RateCardFormValues>}
     inputMode: 'decimal',
     selectTextOnFocus: true,
   } as const;
-  const nextKeyProps = {returnKeyType: 'next', submitBehavior: 'submit'} as const;
 
   return (
     <Card>
       <FormTextField
-        {...nextKeyProps}
+        returnKeyType="next"
         control={control}
         name="name"
         label={t('fields.name')}
@@ -29,14 +28,14 @@ export function RateCardFields({form}: {form: UseFormReturn<RateCardFormValues>}
       <Columns>
         <FormTextField
           {...amountProps}
-          {...nextKeyProps}
+          returnKeyType="next"
           name="baseFee"
           label={t('fields.baseFee')}
           onSubmitEditing={() => setFocus('perKm')}
         />
         <FormTextField
           {...amountProps}
-          {...nextKeyProps}
+          returnKeyType="next"
           name="perKm"
           label={t('fields.perKm')}
           onSubmitEditing={() => setFocus('perItem')}
@@ -45,7 +44,7 @@ export function RateCardFields({form}: {form: UseFormReturn<RateCardFormValues>}
       <Columns>
         <FormTextField
           {...amountProps}
-          {...nextKeyProps}
+          returnKeyType="next"
           name="perItem"
           label={t('fields.perItem')}
           onSubmitEditing={() => setFocus('minCharge')}

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {UNFINISHED_STATUSES} from '@/entities/booking/bookingStatus';
 import type {CodReport} from '@/shared/api/generated/api.schemas';
 import {exportCodReport, getCodReport} from '@/shared/api/generated/reports';
 import {formatCompactMoney} from '@/shared/lib/money';
@@ -13,7 +14,7 @@ import {ReportTable, type TableColumn} from './ReportTable';
 
 const MEASURES = [
   {key: 'collected', tone: 'success', statuses: ['delivered']},
-  {key: 'outstanding', tone: 'warning', statuses: ['pending', 'assigned', 'in_transit']},
+  {key: 'outstanding', tone: 'warning', statuses: UNFINISHED_STATUSES},
   {key: 'lost', tone: 'danger', statuses: ['failed']},
 ] as const;
 

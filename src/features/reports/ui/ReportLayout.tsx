@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Share from 'lucide-react-native/icons/share';
@@ -39,11 +40,12 @@ export function ReportLayout<Report extends {totals: object}>({
   const range = resolveRange(selection, useToday());
   const title = t(`${name}.title`);
   const openDocument = useOpenDocument();
-  // A report is read when it opens and on a pull, not on every change to a booking.
+  // A report is read when its screen gains focus and on a pull, not on every change to a booking.
   const reportQuery = useQuery({
     queryKey: ['report', name, range],
     queryFn: ({signal}) => getReport(range, {signal}),
     staleTime: 0,
+    subscribed: useIsFocused(),
     meta: {isPersisted: typeof selection === 'string'},
   });
 

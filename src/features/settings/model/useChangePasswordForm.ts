@@ -60,19 +60,27 @@ export function useChangePasswordForm(): ChangePasswordForm {
         services.crashReporter.recordError(error),
       );
     },
-    onSuccess() {
-      showToast(i18n.t('settings:password.changed'));
-      allowLeaving();
-      navigation.goBack();
-    },
+    onSuccess: () => showToast(i18n.t('settings:password.changed')),
     onError: error => applyFieldErrors(form, error),
     meta: {changes: ['staff']},
   });
+
+  function closeScreen(): void {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  function savePassword(values: PasswordChangeValues): void {
+    // The return key stays active during a save, and a second request would fail on the old password.
+    if (!mutation.isPending) {
+      mutation.mutate(values, {onSuccess: closeScreen});
+    }
+  }
 
   return {
     form,
     error: hasErrorCode(mutation.error, 'wrong_password') ? null : mutation.error,
     isSaving: mutation.isPending,
-    submit: () => void form.handleSubmit(values => mutation.mutate(values))(),
+    submit: () => void form.handleSubmit(savePassword)(),
   };
 }

@@ -31,7 +31,6 @@ export function ChangePasswordScreen(): ReactElement {
             label={t('password.current')}
             autoComplete="current-password"
             returnKeyType="next"
-            submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('newPassword')}
           />
           <FormPasswordField
@@ -41,7 +40,6 @@ export function ChangePasswordScreen(): ReactElement {
             hint={PASSWORD_HINT}
             autoComplete="new-password"
             returnKeyType="next"
-            submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('confirmation')}
           />
           <FormPasswordField

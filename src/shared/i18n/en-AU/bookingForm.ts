@@ -8,7 +8,6 @@ export const bookingForm = {
   saveChanges: 'Save changes',
   saved: '{{ref}} saved',
   savedOffRoute: '{{ref}} saved and taken off its route',
-  reloaded: 'Reloaded, with your changes kept. Check and save again.',
   kind: 'Delivery or collection',
   customer: {
     search: 'Search customers',
@@ -92,7 +91,6 @@ export const bookingForm = {
     warehouse: 'the warehouse',
     otherEnd: {delivery: 'From {{otherEnd}}', collection: 'Collect and take to {{otherEnd}}'},
     byRoad: '{{distance}} by road',
-    noSize: 'No weight or volume',
   },
   rate: {
     title: 'Rate',

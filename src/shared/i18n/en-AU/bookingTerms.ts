@@ -25,6 +25,7 @@ export const bookingTerms = {
   bookingCount_other: '{{count, number}} bookings',
   stopCount_one: '{{count}} stop',
   stopCount_other: '{{count}} stops',
+  noSize: 'No weight or volume',
   itemCount_one: '{{count}} item',
   itemCount_other: '{{count, number}} items',
 } as const;

@@ -2,6 +2,7 @@ export const common = {
   appName: 'Runboard',
   actions: {
     back: 'Back',
+    backToToday: 'Back to today',
     cancel: 'Cancel',
     clearFilters: 'Clear filters',
     clearSearch: 'Clear search',
@@ -26,6 +27,7 @@ export const common = {
   offlineSince: 'Offline, last updated {{time}}',
   offlineSinceDate: 'Offline, last updated {{time}} on {{date}}',
   loading: 'Loading',
+  reloaded: 'Reloaded, with your changes kept. Check and save again.',
   cannotCall: 'This device can’t make calls. The number is {{phone}}.',
   roles: {admin: 'Administrator', dispatcher: 'Dispatcher'},
   states: {

@@ -19,5 +19,5 @@ export function DetailRow({label, value}: {label: string; value: string}): React
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: 16},
   label: {maxWidth: '62%'},
-  value: {flex: 1, textAlign: 'right'},
+  value: {flex: 1, minWidth: 0, textAlign: 'right'},
 });

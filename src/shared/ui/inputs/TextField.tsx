@@ -60,6 +60,8 @@ export function TextField({
           cursorColor={colors.primary}
           keyboardAppearance={colorScheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // A blur before the next field is focused would close and reopen the keyboard.
+          submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : undefined}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);

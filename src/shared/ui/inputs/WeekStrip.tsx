@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {addDays, getWeekDates} from '@/shared/lib/businessTime';
@@ -17,8 +18,10 @@ interface WeekStripProps {
 
 /** The week around `date`, for a header. A swipe moves to the next or previous week. */
 export function WeekStrip({date, onChange}: WeekStripProps): ReactElement {
+  const {t} = useTranslation();
   const styles = useStyles();
   const today = useToday();
+  const weekDates = getWeekDates(date);
   const swipeGesture = usePanGesture({
     runOnJS: true,
     activeOffsetX: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
@@ -26,32 +29,41 @@ export function WeekStrip({date, onChange}: WeekStripProps): ReactElement {
   });
 
   return (
-    <GestureDetector gesture={swipeGesture}>
-      <View role="radiogroup" style={styles.strip}>
-        {getWeekDates(date).map(day => {
-          const isSelected = day === date;
-          return (
-            <Touchable
-              key={day}
-              role="radio"
-              aria-checked={isSelected}
-              aria-label={formatDate(day, 'long')}
-              onPress={() => onChange(day)}
-              style={[styles.day, day === today && styles.today, isSelected && styles.selected]}>
-              <AppText
-                variant="footnote"
-                color={isSelected ? 'onAccent' : 'headerTextSecondary'}
-                maxFontSizeMultiplier={1.3}>
-                {formatDate(day, 'weekday')}
-              </AppText>
-              <AppText variant="cardTitle" color={isSelected ? 'onAccent' : 'headerText'}>
-                {formatDate(day, 'day')}
-              </AppText>
-            </Touchable>
-          );
-        })}
-      </View>
-    </GestureDetector>
+    <>
+      <GestureDetector gesture={swipeGesture}>
+        <View role="radiogroup" style={styles.strip}>
+          {weekDates.map(day => {
+            const isSelected = day === date;
+            return (
+              <Touchable
+                key={day}
+                role="radio"
+                aria-checked={isSelected}
+                aria-label={formatDate(day, 'long')}
+                onPress={() => onChange(day)}
+                style={[styles.day, day === today && styles.today, isSelected && styles.selected]}>
+                <AppText
+                  variant="footnote"
+                  color={isSelected ? 'onAccent' : 'headerTextSecondary'}
+                  maxFontSizeMultiplier={1.3}>
+                  {formatDate(day, 'weekday')}
+                </AppText>
+                <AppText variant="cardTitle" color={isSelected ? 'onAccent' : 'headerText'}>
+                  {formatDate(day, 'day')}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </View>
+      </GestureDetector>
+      {!weekDates.includes(today) && (
+        <Touchable onPress={() => onChange(today)} style={styles.todayButton}>
+          <AppText variant="label" weight="bold" color="accent">
+            {t('actions.backToToday')}
+          </AppText>
+        </Touchable>
+      )}
+    </>
   );
 }
 
@@ -64,6 +76,13 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     gap: 2,
     borderRadius: 14,
+  },
+  todayButton: {
+    minHeight: 44,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    marginTop: -12,
+    paddingHorizontal: 16,
   },
   today: {backgroundColor: colors.headerSurface},
   selected: {backgroundColor: colors.accent},

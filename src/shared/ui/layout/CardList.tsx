@@ -49,6 +49,7 @@ export function CardList<Item extends {id: string}>({
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
       contentContainerStyle={{
         paddingHorizontal: 16,
