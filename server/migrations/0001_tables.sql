@@ -141,6 +141,7 @@ CREATE TABLE "messages" (
 CREATE TABLE "unread_counts" (
 	"staff_id" uuid NOT NULL,
 	"conversation_id" uuid NOT NULL,
+	"participant_type" "participant_type" NOT NULL,
 	"message_count" integer NOT NULL,
 	CONSTRAINT "unread_counts_staff_id_conversation_id_pk" PRIMARY KEY("staff_id","conversation_id")
 );
@@ -248,6 +249,18 @@ CREATE TABLE "rate_cards" (
 	"per_item" integer NOT NULL,
 	"min_charge" integer NOT NULL,
 	CONSTRAINT "rate_cards_amounts" CHECK (least("rate_cards"."base_fee", "rate_cards"."per_km", "rate_cards"."per_item", "rate_cards"."min_charge") >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "staff_actions" (
+	"booking_id" uuid NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"delivery_date" date NOT NULL,
+	"has_created" boolean NOT NULL,
+	"has_edited" boolean NOT NULL,
+	"has_assigned" boolean NOT NULL,
+	"has_overridden" boolean NOT NULL,
+	"sent_sms_count" integer NOT NULL,
+	CONSTRAINT "staff_actions_booking_id_staff_id_pk" PRIMARY KEY("booking_id","staff_id")
 );
 --> statement-breakpoint
 CREATE TABLE "route_stops" (
@@ -401,6 +414,7 @@ ALTER TABLE "late_announcements" ADD CONSTRAINT "late_announcements_booking_id_b
 ALTER TABLE "live_eta_refreshes" ADD CONSTRAINT "live_eta_refreshes_route_id_routes_id_fk" FOREIGN KEY ("route_id") REFERENCES "public"."routes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_staff_id_staff_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_access_tokens_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."access_tokens"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "route_stops" ADD CONSTRAINT "route_stops_route_id_routes_id_fk" FOREIGN KEY ("route_id") REFERENCES "public"."routes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "route_stops" ADD CONSTRAINT "route_stops_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routes" ADD CONSTRAINT "routes_driver_id_drivers_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."drivers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -417,6 +431,7 @@ CREATE INDEX "access_tokens_subject_index" ON "access_tokens" USING btree ("subj
 CREATE INDEX "biometric_keys_staff_index" ON "biometric_keys" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "booking_events_booking_index" ON "booking_events" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "booking_search_order_index" ON "booking_search" USING btree ("delivery_date","window_start","ref");--> statement-breakpoint
+CREATE INDEX "booking_search_ref_index" ON "booking_search" USING btree ("ref" text_pattern_ops,"delivery_date","window_start","booking_id");--> statement-breakpoint
 CREATE INDEX "booking_search_text_index" ON "booking_search" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "bookings_day_index" ON "bookings" USING btree ("delivery_date","window_start","ref");--> statement-breakpoint
 CREATE INDEX "bookings_day_status_index" ON "bookings" USING btree ("delivery_date","status","kind");--> statement-breakpoint
@@ -437,6 +452,7 @@ CREATE INDEX "street_numbers_street_index" ON "street_numbers" USING btree ("str
 CREATE INDEX "street_words_initial_index" ON "street_words" USING btree (left("word", 1),length("word"));--> statement-breakpoint
 CREATE INDEX "streets_search_index" ON "streets" USING gin ("search_vector");--> statement-breakpoint
 CREATE INDEX "streets_position_index" ON "streets" USING gist (point("lng", "lat"));--> statement-breakpoint
+CREATE INDEX "staff_actions_date_index" ON "staff_actions" USING btree ("delivery_date");--> statement-breakpoint
 CREATE INDEX "route_stops_route_index" ON "route_stops" USING btree ("route_id","seq");--> statement-breakpoint
 CREATE INDEX "routes_date_index" ON "routes" USING btree ("date");--> statement-breakpoint
 CREATE INDEX "routes_driver_index" ON "routes" USING btree ("driver_id","date");--> statement-breakpoint

@@ -36,9 +36,16 @@ BEGIN
   RETURN NULL;
 END $$;
 
-CREATE FUNCTION index_updated_booking() RETURNS trigger LANGUAGE plpgsql AS $$
+CREATE FUNCTION index_updated_bookings() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  PERFORM refresh_booking_search(ARRAY[NEW.id]);
+  PERFORM refresh_booking_search(array_agg(id)) FROM (
+    SELECT id, ref, kind, customer_id, pickup_address, dropoff_address, use_warehouse,
+      delivery_date, window_start, contact_name, contact_phone FROM new_rows
+    EXCEPT
+    SELECT id, ref, kind, customer_id, pickup_address, dropoff_address, use_warehouse,
+      delivery_date, window_start, contact_name, contact_phone FROM old_rows
+  ) AS changed_rows
+  HAVING count(*) > 0;
   RETURN NULL;
 END $$;
 
@@ -51,10 +58,8 @@ END $$;
 CREATE TRIGGER index_insert AFTER INSERT ON bookings REFERENCING NEW TABLE AS inserted_rows
   FOR EACH STATEMENT EXECUTE FUNCTION index_inserted_bookings();
 
-CREATE TRIGGER index_update
-  AFTER UPDATE OF ref, kind, customer_id, pickup_address, dropoff_address, use_warehouse,
-    delivery_date, window_start, contact_name, contact_phone ON bookings
-  FOR EACH ROW EXECUTE FUNCTION index_updated_booking();
+CREATE TRIGGER index_update AFTER UPDATE ON bookings REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows
+  FOR EACH STATEMENT EXECUTE FUNCTION index_updated_bookings();
 
 CREATE TRIGGER index_bookings AFTER UPDATE ON customers
   FOR EACH ROW WHEN ((OLD.name, OLD.phone) IS DISTINCT FROM (NEW.name, NEW.phone))

@@ -15,7 +15,8 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // JIT compilation takes longer than any of these queries.
-    options: '-c jit=off',
+    // The default random_page_cost models a hard disk, and makes the planner scan whole tables.
+    options: '-c jit=off -c random_page_cost=1.1',
   });
   // Without these listeners, losing a connection ends the process.
   pool.on('error', error => logger.debug({err: error}, 'Idle database connection discarded'));

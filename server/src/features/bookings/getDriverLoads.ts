@@ -1,6 +1,6 @@
 import {and, count, eq, inArray, isNotNull, or, sql, type SQL} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
-import {groupBy, partition, union, uniq} from 'es-toolkit';
+import {countBy, groupBy, partition, union, uniq} from 'es-toolkit';
 import type {Queryable} from '../../db/database.ts';
 import {routes, routeStops} from '../routes/tables.ts';
 import {calculateLoad, getExceededLimits, type Cargo, type RouteSize} from './calculateLoad.ts';
@@ -101,11 +101,10 @@ export async function getDriverLoads(
     return drivers.map(({id, vehicle}) => {
       const key = getKey({date, driverId: id});
       const driverCargo = union(cargoByKey[key] ?? [], addedCargo);
+      const cargoCounts = countBy(driverCargo, cargo => cargo.routeId ?? '');
       // A route moves to the driver who gets all of its unfinished bookings.
       const movedRoutes = sourceRoutes.filter(
-        route =>
-          driverCargo.filter(cargo => cargo.routeId === route.id).length ===
-          route.unfinishedBookingCount,
+        route => cargoCounts[route.id] === route.unfinishedBookingCount,
       );
       // A collection stays aboard until its route is finished.
       const carriedCargo = (collectedCargoByKey[key] ?? []).filter(({routeId}) =>

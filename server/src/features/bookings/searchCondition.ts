@@ -46,3 +46,9 @@ export function buildSearchCondition(column: SQLWrapper, searchText: string): SQ
   );
   return and(...conditions) ?? sql`false`;
 }
+
+/** Returns the start of a reference in its stored form, if `searchText` is nothing else. */
+export function parseReferencePrefix(searchText: string): string | null {
+  const digits = /^rb\W*(\d+)$/i.exec(searchText)?.[1];
+  return digits === undefined ? null : `RB-${digits}`;
+}

@@ -148,6 +148,12 @@ export const bookingSearch = pgTable(
   },
   table => [
     index('booking_search_order_index').on(table.deliveryDate, table.windowStart, table.ref),
+    index('booking_search_ref_index').on(
+      table.ref.op('text_pattern_ops'),
+      table.deliveryDate,
+      table.windowStart,
+      table.bookingId,
+    ),
     index('booking_search_text_index').using('gin', table.searchText.op('gin_trgm_ops')),
   ],
 );

@@ -99,13 +99,12 @@ export async function listConversations(
 export async function getUnreadTotals(database: Queryable, staffId: string): Promise<UnreadTotals> {
   const rows = await database
     .select({
-      type: conversations.participantType,
+      type: unreadCounts.participantType,
       total: sum(unreadCounts.messageCount).mapWith(Number),
     })
     .from(unreadCounts)
-    .innerJoin(conversations, eq(conversations.id, unreadCounts.conversationId))
     .where(eq(unreadCounts.staffId, staffId))
-    .groupBy(conversations.participantType);
+    .groupBy(unreadCounts.participantType);
   return {
     driver: 0,
     staff: 0,

@@ -1,7 +1,7 @@
-import {and, eq, ne, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import {and, eq, ne, sql, type SQL} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Queryable} from '../../db/database.ts';
-import {containsText} from '../../db/textSearch.ts';
+import {containsText, toSortName} from '../../db/textSearch.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {requireRecord} from '../../http/commonErrors.ts';
 import {decodeCursor, toPage, type Page} from '../../http/pagination.ts';
@@ -43,11 +43,6 @@ export function matchesName(text: string): SQL {
   }
   const prefix = text.toLowerCase();
   return sql`(${normalizedName} like ${`${prefix}%`} or ${normalizedName} like ${`% ${prefix}%`})`;
-}
-
-/** A search sorts by an expression without an index. The planner would otherwise scan that index for matches. */
-function toSortName(name: SQLWrapper | string, isSearch: boolean): SQL {
-  return isSearch ? sql`lower(${name})` : sql`normalize_search_text(${name})`;
 }
 
 function isAfterCursor(cursor: string, isSearch: boolean): SQL {

@@ -97,6 +97,8 @@ export const unreadCounts = pgTable(
     conversationId: uuid()
       .notNull()
       .references(() => conversations.id),
+    /** The conversation's, so that the totals need no join. */
+    participantType: participantType().notNull(),
     messageCount: integer().notNull(),
   },
   table => [primaryKey({columns: [table.staffId, table.conversationId]})],

@@ -7,7 +7,7 @@ import {unreadCounts, type ConversationRow} from './tables.ts';
 /** Counts a new message for the staff on the other side. A colleague's reply to a driver or customer is not unread. */
 export async function incrementUnreadCounts(
   transaction: Transaction,
-  {id, participantId, peerId}: ConversationRow,
+  {id, participantType, participantId, peerId}: ConversationRow,
   sender: Member,
 ): Promise<void> {
   if (sender.type === 'staff' && !peerId) {
@@ -17,6 +17,7 @@ export async function incrementUnreadCounts(
     .select({
       staffId: staffUsers.id,
       conversationId: sql`${id}::uuid`.as('conversation_id'),
+      participantType: sql`${participantType}::participant_type`.as('participant_type'),
       messageCount: sql`1`.as('message_count'),
     })
     .from(staffUsers)

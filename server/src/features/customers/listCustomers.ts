@@ -1,6 +1,7 @@
 import {and, eq, like, or, sql, type SQL} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Queryable} from '../../db/database.ts';
+import {toSortName} from '../../db/textSearch.ts';
 import {decodeCursor, toPage, type Page} from '../../http/pagination.ts';
 import {idSchema, nameSchema} from '../../http/schemas.ts';
 import {rateCards} from '../rate-cards/tables.ts';
@@ -8,7 +9,6 @@ import {customerColumns} from './getCustomer.ts';
 import type {Customer, CustomerQuery} from './schemas.ts';
 import {customers} from './tables.ts';
 
-const sortName = sql`normalize_search_text(${customers.name})`;
 const sortKeySchema = z.tuple([nameSchema, idSchema]);
 
 /** Matches the digits of `text` anywhere in the number, or from its start with the trunk prefix 0. */
@@ -30,9 +30,9 @@ function buildSearchCondition(text: string): SQL | undefined {
   return or(and(...wordConditions), buildPhoneCondition(text));
 }
 
-function buildCursorCondition(cursor: string): SQL {
+function buildCursorCondition(cursor: string, isSearch: boolean): SQL {
   const [name, id] = decodeCursor(cursor, sortKeySchema);
-  return sql`(${sortName}, ${customers.id}) > (normalize_search_text(${name}), ${id})`;
+  return sql`(${toSortName(customers.name, isSearch)}, ${customers.id}) > (${toSortName(name, isSearch)}, ${id})`;
 }
 
 /** Returns a page of customers in name order. */
@@ -40,6 +40,7 @@ export async function listCustomers(
   database: Queryable,
   {q, isBusiness, rateCardId, cursor, limit}: CustomerQuery,
 ): Promise<Page<Customer>> {
+  const isSearch = Boolean(q);
   const rows = await database
     .select(customerColumns)
     .from(customers)
@@ -49,10 +50,10 @@ export async function listCustomers(
         q ? buildSearchCondition(q) : undefined,
         isBusiness === undefined ? undefined : eq(customers.isBusiness, isBusiness),
         rateCardId ? eq(customers.rateCardId, rateCardId) : undefined,
-        cursor ? buildCursorCondition(cursor) : undefined,
+        cursor ? buildCursorCondition(cursor, isSearch) : undefined,
       ),
     )
-    .orderBy(sortName, customers.id)
+    .orderBy(toSortName(customers.name, isSearch), customers.id)
     .limit(limit + 1);
   return toPage(rows, limit, customer => [customer.name, customer.id]);
 }

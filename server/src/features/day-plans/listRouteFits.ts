@@ -1,5 +1,5 @@
 import {eq} from 'drizzle-orm';
-import {range, sortBy, zip} from 'es-toolkit';
+import {range, sortBy, uniq, zip} from 'es-toolkit';
 import {getFirstRow} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {getDistanceMetres} from '../../lib/geo.ts';
@@ -12,7 +12,7 @@ import {loadRoutes, type StoredRoute} from '../routes/loadRoutes.ts';
 import {getPathPoints, type StopBooking} from '../routes/routePlan.ts';
 import {loadRoutableBookings} from '../routes/routeRules.ts';
 import {toSolverInput, toSolverTime} from '../routes/solverProblem.ts';
-import {routes} from '../routes/tables.ts';
+import {routes, routeStops} from '../routes/tables.ts';
 import {getTravelMatrix} from '../travel-times/getTravelMatrix.ts';
 import {getElapsedSeconds} from './fleetProblem.ts';
 import {skipUnreachable} from './measureStops.ts';
@@ -27,19 +27,16 @@ async function loadNearestRoutes(
   booking: StopBooking,
 ): Promise<StoredRoute[]> {
   const rows = await database
-    .select({id: routes.id})
+    .select({routeId: routes.id, address: routeStops.address})
     .from(routes)
+    .leftJoin(routeStops, eq(routeStops.routeId, routes.id))
     .where(eq(routes.date, booking.deliveryDate));
-  function measureClosestApproach({stops}: StoredRoute): number {
-    return Math.min(
-      ...stops.map(stop => getDistanceMetres(stop.address, getPrimaryAddress(booking))),
-    );
-  }
-  const dayRoutes = await loadRoutes(
-    database,
-    rows.map(row => row.id),
-  );
-  return sortBy(dayRoutes, [measureClosestApproach]).slice(0, MAX_ROUTE_COUNT);
+  const distances = rows.map(({routeId, address}) => ({
+    routeId,
+    metres: address ? getDistanceMetres(address, getPrimaryAddress(booking)) : Infinity,
+  }));
+  const routeIds = uniq(sortBy(distances, ['metres']).map(({routeId}) => routeId));
+  return loadRoutes(database, routeIds.slice(0, MAX_ROUTE_COUNT));
 }
 
 /** A route under way continues from its last finished stop, now. */

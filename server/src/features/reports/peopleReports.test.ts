@@ -30,6 +30,7 @@ describe('staff report', () => {
     await server.database
       .insert(bookingEvents)
       .values(events.map(event => ({...event, bookingId: booking.id, actorId, at: NOW})));
+    return booking;
   }
 
   it('counts a booking once however often one person edits it', async () => {
@@ -42,6 +43,31 @@ describe('staff report', () => {
     expect((await getReport('staff')).rows).toMatchObject([
       {label: server.dispatcher.name, created: 1, edited: 1, assigned: 0},
     ]);
+  });
+
+  it('keeps earlier actions when the same person acts on a booking again', async () => {
+    const booking = await insertEvents(server.dispatcher.id, [{type: 'created'}]);
+    const {id: driverId} = await insertDriver();
+
+    await server.dispatcherApi
+      .post('/bookings/bulk/assign')
+      .send({bookingIds: [booking.id], driverId});
+
+    expect((await getReport('staff')).totals).toMatchObject({created: 1, assigned: 1});
+  });
+
+  it('counts a rescheduled booking on its new date', async () => {
+    const booking = await insertEvents(server.dispatcher.id, [{type: 'created'}]);
+    const deliveryDate = '2027-03-01';
+
+    await server.dispatcherApi
+      .post('/bookings/bulk/reschedule')
+      .send({bookingIds: [booking.id], deliveryDate});
+
+    const response = await server.adminApi
+      .get('/reports/staff')
+      .query({from: deliveryDate, to: deliveryDate});
+    expect(response.body.totals.created).toBe(1);
   });
 
   it('counts each sent SMS, and no failed one', async () => {

@@ -1,12 +1,12 @@
-import {and, eq, sql} from 'drizzle-orm';
+import {between, sql} from 'drizzle-orm';
 import {z} from 'zod';
-import {bookingEvents, bookings} from '../bookings/tables.ts';
 import {staffUsers} from '../staff/tables.ts';
 import {aggregateMeasures} from './aggregateMeasures.ts';
 import {defineReport, type SheetColumns} from './defineReport.ts';
-import {countWhere, isInRange} from './measures.ts';
+import {countWhere} from './measures.ts';
 import {labelRows} from './reportRows.ts';
 import {createRowsSchema} from './schemas.ts';
+import {staffActions} from './tables.ts';
 
 const measuresSchema = z.object({
   created: z.int(),
@@ -31,25 +31,16 @@ export const staffReport = defineReport({
   access: ['admin'],
   schema: z.object({totals: measuresSchema, rows: createRowsSchema(measuresSchema)}),
   async load(database, range) {
-    const {actorId, bookingId, type, detail} = bookingEvents;
     const {totals, groups} = await aggregateMeasures(database, {
-      source: sql`(
-        select ${actorId}, ${type},
-          bool_or(${detail} ->> 'overrideCapacity' = 'true') as is_override,
-          count(*) filter (where ${detail} ->> 'smsStatus' = 'sent') as sent_count
-        from ${bookingEvents}
-        join ${staffUsers} on ${eq(staffUsers.id, actorId)}
-        join ${bookings} on ${and(eq(bookings.id, bookingId), isInRange(range))}
-        where ${type} in ('created', 'edited', 'assigned', 'sms')
-        group by ${bookingId}, ${actorId}, ${type}
-      ) as actions`,
-      groupings: {staff: sql`actor_id`},
+      source: staffActions,
+      where: between(staffActions.deliveryDate, range.from, range.to),
+      groupings: {staff: staffActions.staffId},
       measures: {
-        created: countWhere(sql`type = 'created'`),
-        edited: countWhere(sql`type = 'edited'`),
-        assigned: countWhere(sql`type = 'assigned'`),
-        smsSent: sql<number>`coalesce(sum(sent_count), 0)`,
-        overrides: countWhere(sql`is_override`),
+        created: countWhere(staffActions.hasCreated),
+        edited: countWhere(staffActions.hasEdited),
+        assigned: countWhere(staffActions.hasAssigned),
+        smsSent: sql<number>`coalesce(sum(${staffActions.sentSmsCount}), 0)`,
+        overrides: countWhere(staffActions.hasOverridden),
       },
     });
     const staff = await database

@@ -28,7 +28,7 @@ export async function recordSmsOutcome(
       .select({id: bookings.id})
       .from(bookings)
       .where(eq(bookings.id, smsLog.bookingId))
-      .for('key share');
+      .for('share');
     const updatedLogs = await transaction
       .update(smsLogs)
       .set(outcome)
