@@ -4,9 +4,10 @@ import {createRoutingEngine} from './adapters/routing/createRoutingEngine.ts';
 import {createSmsGateway} from './adapters/sms/createSmsGateway.ts';
 import {createWeatherProvider} from './adapters/weather/createWeatherProvider.ts';
 import {runCommand, waitForShutdownSignal} from './cli/runCommand.ts';
+import {withDatabase} from './cli/withDatabase.ts';
 import {configSchema, parseEnvironment, type Config} from './config.ts';
-import {migrateDatabase} from './db/migrateDatabase.ts';
 import type {Adapters} from './dependencies.ts';
+import {assertEncryptionKeyMatches} from './features/drivers/assertEncryptionKeyMatches.ts';
 import {compileProxyTrust} from './http/transportPolicy.ts';
 import {systemClock} from './lib/clock.ts';
 import {createLogger} from './logger.ts';
@@ -36,7 +37,8 @@ async function readTlsFiles({TLS_CERT_FILE, TLS_KEY_FILE}: Config): Promise<Serv
 await runCommand(async () => {
   const config = parseEnvironment(configSchema);
   const adapters = createAdapters(config);
-  await migrateDatabase(config.DATABASE_URL);
+  // `withDatabase` also applies the pending migrations.
+  await withDatabase(database => assertEncryptionKeyMatches(database, adapters.encryptionKey));
   const server = await startServer({
     databaseUrl: config.DATABASE_URL,
     host: config.HOST,
@@ -45,9 +47,10 @@ await runCommand(async () => {
     transportPolicy: {requiresHttps: true, isTrustedProxy: compileProxyTrust(config.TRUST_PROXY)},
     adapters,
   });
+  const shutdownSignal = waitForShutdownSignal();
   adapters.logger.info({url: server.url}, 'Server started');
 
-  await waitForShutdownSignal();
+  await shutdownSignal;
   await server.stop();
   await closeAdapters(adapters);
   adapters.logger.info('Server stopped');

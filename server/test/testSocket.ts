@@ -11,9 +11,9 @@ export function getSocketUrl(serverUrl = server.url) {
 }
 
 /** Opens `/ws` with `token` and records the events that arrive. */
-export async function openSocket(token: string, serverUrl = server.url) {
+export async function openSocket(token: string, serverUrl = server.url, headers = {}) {
   const socket = new WebSocket(getSocketUrl(serverUrl), {
-    headers: {authorization: `Bearer ${token}`},
+    headers: {...headers, authorization: `Bearer ${token}`},
   });
   const events: ServerEvent[] = [];
   let closeCode: number | undefined;

@@ -3,17 +3,36 @@ import {drizzle, type NodePgDatabase} from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type {Logger} from '../logger.ts';
 
+const CASING = 'snake_case';
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** Bounds how long a frozen or unreachable process keeps its locks. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 export type Database = NodePgDatabase & {$client: pg.Pool};
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** For a query that runs the same inside and outside a transaction. */
 export type Queryable = Database | Transaction;
 
+/** Replaces Drizzle's pooled `transaction`, which never releases a connection whose BEGIN fails. */
+function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
+  const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  return async (action, config) => {
+    const client = await pool.connect();
+    const database = databasesByClient.get(client) ?? drizzle({client, casing: CASING});
+    databasesByClient.set(client, database);
+    try {
+      return await database.transaction(action, config);
+    } finally {
+      client.release();
+    }
+  };
+}
+
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     // JIT compilation takes longer than any of these queries.
     // The default random_page_cost models a hard disk, and makes the planner scan whole tables.
     options: '-c jit=off -c random_page_cost=1.1',
@@ -23,7 +42,9 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   pool.on('connect', client => {
     client.on('error', error => logger.warn({err: error}, 'Database connection lost'));
   });
-  return drizzle({client: pool, casing: 'snake_case'});
+  const database = drizzle({client: pool, casing: CASING});
+  database.transaction = createTransactionRunner(pool);
+  return database;
 }
 
 /** Returns the first row of a query that always has one, such as INSERT ... RETURNING. */

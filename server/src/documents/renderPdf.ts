@@ -1,5 +1,5 @@
 import type {TDocumentDefinitions} from 'pdfmake/interfaces.js';
-import {closeProcessPool, createProcessPool} from '../lib/processPool.ts';
+import {closeProcessPool, createProcessPool, runProcessTask} from '../lib/processPool.ts';
 
 const RENDER_TIMEOUT_MS = 60_000;
 
@@ -16,9 +16,8 @@ const pool = createProcessPool({
 });
 
 export async function renderPdf(definition: PdfDefinition): Promise<Buffer> {
-  const base64 = (await pool
-    .exec('renderBase64', [definition])
-    .timeout(RENDER_TIMEOUT_MS)) as string;
+  const task = {method: 'renderBase64', input: definition, timeoutMs: RENDER_TIMEOUT_MS};
+  const base64 = (await runProcessTask(pool, task)) as string;
   return Buffer.from(base64, 'base64');
 }
 

@@ -19,6 +19,7 @@ export const commonErrors = defineErrors({
   no_road_path: 422,
   rate_limited: 429,
   internal_error: 500,
+  database_unavailable: 503,
   routing_unavailable: 503,
 });
 

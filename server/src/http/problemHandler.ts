@@ -1,6 +1,7 @@
 import {STATUS_CODES} from 'node:http';
 import type {ErrorRequestHandler} from 'express';
 import {RoutingError} from '../adapters/routing/RoutingEngine.ts';
+import {isDatabaseUnavailable} from '../db/isDatabaseUnavailable.ts';
 import type {Logger} from '../logger.ts';
 import {ApiError} from './ApiError.ts';
 import {commonErrors} from './commonErrors.ts';
@@ -12,8 +13,14 @@ export function toApiError(error: unknown): ApiError {
   if (error instanceof RoutingError) {
     return commonErrors.create(error.code, error.message);
   }
+  if (isDatabaseUnavailable(error)) {
+    return commonErrors.create('database_unavailable', 'The database did not answer');
+  }
   // Express and its body parser set `status`. Their messages can quote the request, so they are not passed on.
   const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;
+  if (status === 404) {
+    return commonErrors.create('not_found', 'The stored file is missing');
+  }
   if (status === 413) {
     return commonErrors.create('payload_too_large', 'The request body exceeds the size limit');
   }

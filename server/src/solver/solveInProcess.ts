@@ -1,5 +1,5 @@
 import type {Pool} from 'workerpool';
-import {closeProcessPool, createProcessPool} from '../lib/processPool.ts';
+import {closeProcessPool, createProcessPool, runProcessTask} from '../lib/processPool.ts';
 import type {Problem, Solution} from './problem.ts';
 
 const DEFAULT_TIMEOUT_MS = 120_000;
@@ -33,20 +33,15 @@ export async function solveInProcess(
   problem: Problem,
   {onProgress, signal, timeoutMs = DEFAULT_TIMEOUT_MS}: SolveOptions = {},
 ): Promise<Solution> {
-  signal?.throwIfAborted();
   const pool = problem.objective === 'lateness_then_duration' ? routePool : fleetPool;
-  const task = pool.exec('runTask', [problem], {on: onProgress}).timeout(timeoutMs);
-  const cancelTask = (): void => void task.cancel();
-  signal?.addEventListener('abort', cancelTask);
+  const task = {method: 'runTask', input: problem, timeoutMs, signal, onProgress};
   try {
-    return (await task) as Solution;
+    return (await runProcessTask(pool, task)) as Solution;
   } catch (cause) {
     signal?.throwIfAborted();
     throw new SolverError(`The solver failed on ${problem.stops.length} stops: ${String(cause)}`, {
       cause,
     });
-  } finally {
-    signal?.removeEventListener('abort', cancelTask);
   }
 }
 

@@ -1,4 +1,4 @@
-import {readdir} from 'node:fs/promises';
+import {readdir, rm} from 'node:fs/promises';
 import {expect, it} from 'vitest';
 import {
   createDriverChat,
@@ -116,4 +116,13 @@ it('deletes only unsent uploads after 7 days', async () => {
 
   expect(await server.database.select().from(attachments)).toMatchObject([{id}]);
   expect(await listStoredFiles()).toHaveLength(1);
+});
+
+it('answers 404 for an attachment whose file is missing', async () => {
+  const {id} = (await uploadFile()).body;
+  await rm(server.dependencies.attachmentsDirectory, {recursive: true});
+
+  const response = await server.adminApi.get(`/attachments/${id}`);
+
+  expect(response.body).toMatchObject({status: 404, code: 'not_found'});
 });

@@ -28,12 +28,14 @@ export async function saveAttachment(
   file: Express.Multer.File,
   formFields: object,
 ): Promise<AttachmentRow> {
-  let isInserted = false;
+  let isFileNeeded = false;
   try {
     const {id = randomUUID(), name} = parseInput(uploadFieldsSchema, {
       name: file.originalname,
       ...formFields,
     });
+    // An insert can commit and still throw, if the connection is lost before its reply.
+    isFileNeeded = true;
     const {rowCount} = await database
       .insert(attachments)
       .values({
@@ -46,7 +48,7 @@ export async function saveAttachment(
         uploadedAt: clock.now(),
       })
       .onConflictDoNothing();
-    isInserted = rowCount === 1;
+    isFileNeeded = rowCount === 1;
 
     const attachment = getFirstRow(
       await database.select().from(attachments).where(eq(attachments.id, id)),
@@ -56,7 +58,7 @@ export async function saveAttachment(
     }
     return attachment;
   } finally {
-    if (!isInserted) {
+    if (!isFileNeeded) {
       await rm(file.path);
     }
   }

@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import {dateSchema} from '../../http/schemas.ts';
 import {statusCountsSchema} from '../bookings/fieldSchemas.ts';
 
 export const monthSchema = z
@@ -8,7 +7,7 @@ export const monthSchema = z
 
 export const dayCountsSchema = z
   .object({
-    date: dateSchema,
+    date: z.iso.date(),
     bookingCount: z.int(),
     deliveryCount: z.int(),
     collectionCount: z.int(),

@@ -83,3 +83,9 @@ it('leaves out removed drivers and retired vehicles', async () => {
 
   expect(await getSummary()).toMatchObject({driverCount: 0, offlineVehicleCount: 0});
 });
+
+it('lists the days before the earliest accepted date', async () => {
+  const response = await server.dispatcherApi.get('/dispatch/summary?date=2000-01-01');
+
+  expect(response.body.lastSevenDays[0].date).toBe('1999-12-26');
+});

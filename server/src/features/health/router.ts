@@ -1,14 +1,11 @@
 import {sql} from 'drizzle-orm';
 import {z} from 'zod';
-import {defineErrors} from '../../http/ApiError.ts';
+import {commonErrors} from '../../http/commonErrors.ts';
 import {defineOperation} from '../../http/operation.ts';
 import type {Feature} from '../Feature.ts';
 
-const healthErrors = defineErrors({database_unavailable: 503});
-
 export const healthFeature: Feature = {
   name: 'health',
-  errorCodes: healthErrors.codes,
   operations: [
     defineOperation({
       operationId: 'getHealth',
@@ -19,7 +16,7 @@ export const healthFeature: Feature = {
       response: z.object({status: z.literal('ok')}).meta({id: 'Health'}),
       async handle(_input, {database}) {
         await database.execute(sql`select 1`).catch(() => {
-          throw healthErrors.create('database_unavailable', 'The database did not answer');
+          throw commonErrors.create('database_unavailable', 'The database did not answer');
         });
         return {status: 'ok' as const};
       },

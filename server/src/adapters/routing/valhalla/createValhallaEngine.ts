@@ -1,5 +1,5 @@
 import type {Coordinates} from '../../../lib/geo.ts';
-import {closeProcessPool, createProcessPool} from '../../../lib/processPool.ts';
+import {closeProcessPool, createProcessPool, runProcessTask} from '../../../lib/processPool.ts';
 import {
   createNoRoadNearbyError,
   isUnroutable,
@@ -42,11 +42,10 @@ export function createValhallaEngine(
     action: Action,
     request: object,
   ): Promise<ValhallaResponses[Action]> {
-    const task: ValhallaTask = {tilesDirectory, priority, action, request};
+    const input: ValhallaTask = {tilesDirectory, priority, action, request};
+    const task = {method: 'runTask', input, timeoutMs: TIMEOUTS_MS[action]};
     try {
-      return (await pool
-        .exec('runTask', [task])
-        .timeout(TIMEOUTS_MS[action])) as ValhallaResponses[Action];
+      return (await runProcessTask(pool, task)) as ValhallaResponses[Action];
     } catch (cause) {
       if (cause instanceof Error && UNROUTABLE_MESSAGE.test(cause.message)) {
         throw new RoutingError('no_road_path', 'No road joins the locations', {cause});
