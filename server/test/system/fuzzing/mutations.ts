@@ -10,7 +10,7 @@ export interface Mutation {
   isUnknownId?: boolean;
 }
 
-const WRONG_TYPES = [undefined, null, true, 7, 'text', [], [[]], {}, {toString: null}];
+const WRONG_TYPES: unknown[] = [undefined, null, true, 7, 'text', [], [[]], {}, {toString: null}];
 const TEXTS = ['', ' ', 'a\0b', '\ud800', `%_\\'";--:*&|!({`, '=王芳🚚\r\n\u202e'];
 const NUMBERS = [-1, 0, 0.5, 5e-324, 2 ** 31, 2 ** 53, 1e308];
 const TIMES = ['00:00', '23:59', '24:00', '09:60', '2027-13'];
