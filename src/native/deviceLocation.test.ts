@@ -1,4 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
+import {PermissionsAndroid, Platform} from 'react-native';
 import {deviceLocation} from './deviceLocation';
 
 jest.mock('@react-native-community/geolocation', () => ({
@@ -7,6 +8,8 @@ jest.mock('@react-native-community/geolocation', () => ({
 }));
 
 const getCurrentPosition = Geolocation.getCurrentPosition as jest.Mock;
+
+afterEach(() => jest.restoreAllMocks());
 
 it('rounds the position to about a kilometre', async () => {
   getCurrentPosition.mockImplementation(onSuccess =>
@@ -23,4 +26,17 @@ it.each([
   getCurrentPosition.mockImplementation((_onSuccess, onError) => onError({code}));
 
   expect(await deviceLocation.getApproximatePosition()).toBeNull();
+});
+
+it.each([
+  ['granted', {lat: -33.9, lng: 151.2}],
+  ['denied', null],
+] as const)('on Android with the coarse permission %s, returns %j', async (status, expected) => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue(status);
+  getCurrentPosition.mockImplementation(onSuccess =>
+    onSuccess({coords: {latitude: -33.9, longitude: 151.2}}),
+  );
+
+  expect(await deviceLocation.getApproximatePosition()).toEqual(expected);
 });

@@ -17,9 +17,12 @@ import {vehicleScreens} from '@/features/vehicles/screens';
 import {RootStack} from '@/shared/navigation/RootStack';
 import {HomeDrawer} from './HomeDrawer';
 
+/** On iOS a screen's status bar style replaces that of the StatusBar component. */
+const SCREEN_OPTIONS = {headerShown: false, statusBarStyle: 'light'} as const;
+
 export function AppStack(): ReactElement {
   return (
-    <RootStack.Navigator screenOptions={{headerShown: false}}>
+    <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
       <RootStack.Screen name="Home" component={HomeDrawer} />
       {attentionScreens}
       {bookingFormScreens}

@@ -1,6 +1,7 @@
 import notifee, {AndroidForegroundServiceType} from '@notifee/react-native';
 import {noop} from 'es-toolkit';
 import {i18n} from '@/shared/i18n/i18n';
+import {createSerialQueue} from '../createSerialQueue';
 import {prepareAndroidChannel} from './androidChannels';
 
 interface ConnectionService {
@@ -11,7 +12,8 @@ interface ConnectionService {
 /** An Android foreground service that keeps the process, its timers and so the socket running. */
 export function createConnectionService(): ConnectionService {
   let finishTask = noop;
-  let lastOperation = Promise.resolve();
+  // Keeps a stop from overtaking the start before it.
+  const enqueueOperation = createSerialQueue();
   notifee.registerForegroundService(() => new Promise(resolve => (finishTask = resolve)));
 
   async function startService(): Promise<void> {
@@ -35,12 +37,6 @@ export function createConnectionService(): ConnectionService {
   async function stopService(): Promise<void> {
     await notifee.stopForegroundService();
     finishTask();
-  }
-
-  /** Keeps a stop from overtaking the start before it. */
-  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    lastOperation = lastOperation.catch(noop).then(operation);
-    return lastOperation;
   }
 
   return {start: () => enqueueOperation(startService), stop: () => enqueueOperation(stopService)};

@@ -5,6 +5,7 @@ import notifee, {
   type NotificationSettings,
 } from '@notifee/react-native';
 import {Platform} from 'react-native';
+import {enqueuePermissionRequest} from '../enqueuePermissionRequest';
 import {createPushGateway} from './createPushGateway';
 
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
@@ -33,6 +34,18 @@ it('reports a denied permission', async () => {
   } as NotificationSettings);
 
   expect(await createGateway('ios').gateway.requestPermission()).toBe(false);
+});
+
+it('requests its permission only after an open prompt is answered', async () => {
+  let answerPrompt = () => {};
+  void enqueuePermissionRequest(() => new Promise<void>(resolve => (answerPrompt = resolve)));
+  const request = createGateway('android').gateway.requestPermission();
+  await new Promise(resolve => setImmediate(resolve));
+  expect(notifee.requestPermission).not.toHaveBeenCalled();
+
+  answerPrompt();
+
+  expect(await request).toBe(true);
 });
 
 it('starts a foreground service without a timeout on Android', async () => {

@@ -1,8 +1,13 @@
-import notifee, {AuthorizationStatus, type NotificationSettings} from '@notifee/react-native';
+import notifee, {
+  AndroidStyle,
+  AuthorizationStatus,
+  type NotificationSettings,
+} from '@notifee/react-native';
 import {escape} from 'es-toolkit';
 import {Linking, Platform} from 'react-native';
 import {createTapDispatcher} from '@/shared/services/createTapDispatcher';
 import type {NotificationTarget, PushGateway} from '@/shared/services/PushGateway';
+import {enqueuePermissionRequest} from '../enqueuePermissionRequest';
 import {prepareAndroidChannel} from './androidChannels';
 import {createConnectionService} from './createConnectionService';
 import {subscribeToPresses} from './subscribeToPresses';
@@ -30,7 +35,8 @@ export function createPushGateway(): PushGateway {
   return {
     platform: isAndroid ? 'android' : 'ios',
     hasPermission: async () => isPermitted(await notifee.getNotificationSettings()),
-    requestPermission: async () => isPermitted(await notifee.requestPermission()),
+    requestPermission: async () =>
+      isPermitted(await enqueuePermissionRequest(() => notifee.requestPermission())),
     openPermissionSettings: () =>
       isAndroid ? notifee.openNotificationSettings() : Linking.openSettings(),
     // Events arrive on the app's own socket, so no push vendor needs the token.
@@ -47,7 +53,12 @@ export function createPushGateway(): PushGateway {
         title: toDisplayText(title),
         body: toDisplayText(body),
         data: {...target},
-        android: {...(await prepareAndroidChannel(channelId)), showTimestamp: true},
+        android: {
+          ...(await prepareAndroidChannel(channelId)),
+          showTimestamp: true,
+          // Without it, Android shows only the start of a long body.
+          style: {type: AndroidStyle.BIGTEXT, text: toDisplayText(body)},
+        },
         ios: {sound: 'default'},
       });
     },

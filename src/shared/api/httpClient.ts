@@ -23,6 +23,13 @@ async function readProblem(response: AxiosResponse<unknown> | undefined): Promis
   return response.data as Problem;
 }
 
+/** On Android a downloaded Blob has no type, so it is taken from the Content-Type header. */
+function getResponseBody<Body>({data, headers}: AxiosResponse<Body>): Body {
+  return data instanceof Blob && !data.type
+    ? (data.slice(0, data.size, String(headers['content-type'])) as Body)
+    : data;
+}
+
 /** Sends the request of a generated function with the session's token. Throws ApiError on failure. */
 export async function sendRequest<Result>(
   config: AxiosRequestConfig,
@@ -37,7 +44,7 @@ export async function sendRequest<Result>(
   try {
     const response = await httpClient.request<Result>({...config, ...options, headers});
     useConnectionStore.setState({isServerReachable: true});
-    return response.data;
+    return getResponseBody(response);
   } catch (error) {
     if (!axios.isAxiosError(error) || error.code === axios.AxiosError.ERR_CANCELED) {
       throw error;
