@@ -66,3 +66,19 @@ test('a dispatcher adds a late booking at its best position', async ({api, app, 
 
   await expect(page.getByRole('button', {name: 'Stop 1, Grace Wu', exact: true})).toBeVisible();
 });
+
+test('a dispatcher starts a route for a booking that no route can take', async ({
+  api,
+  app,
+  page,
+}) => {
+  await createBooking(api, {customerName: 'Grace Wu'});
+  await app.signIn();
+  await openTab(page, 'Bookings');
+
+  await getBookingCard(page).click();
+  await pressButton(page, /^Add to route/);
+  await pressButton(page, 'Start a new route');
+
+  await expect(page.getByRole('button', {name: 'Stop 1, Grace Wu', exact: true})).toBeVisible();
+});

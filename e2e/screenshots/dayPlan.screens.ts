@@ -19,7 +19,7 @@ test('plan the day', async ({app, page}) => {
   await page.unrouteAll();
 
   await pressButton(page, 'Clear');
-  for (const index of [0, 1, 2]) {
+  for (const index of [0, 1]) {
     await page.getByRole('checkbox').nth(index).click();
   }
   await pressButton(page, /^Plan with/);

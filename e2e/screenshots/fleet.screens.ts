@@ -54,6 +54,31 @@ test.describe('demo fleet', () => {
     await captureScreen(page, 'vehicle-retire');
   });
 
+  test('vehicles loading, failed and offline', async ({context, page}) => {
+    await page.route('**/vehicles', () => {});
+    await openTab(page, 'Vehicles');
+    await captureScreen(page, 'vehicles-loading', {isLoadingState: true});
+
+    await page.route('**/vehicles', route =>
+      route.fulfill({
+        status: 500,
+        contentType: 'application/problem+json',
+        json: {status: 500, code: 'internal_error'},
+      }),
+    );
+    await page.reload();
+    await openTab(page, 'Vehicles');
+    await captureScreen(page, 'vehicles-error');
+
+    await page.unrouteAll();
+    await pressButton(page, 'Retry');
+    await expect(page.getByRole('button', {name: /^CX81LM/})).toBeVisible();
+    await context.setOffline(true);
+    await captureScreen(page, 'vehicles-offline');
+    await pressButton(page, /^CX81LM/);
+    await captureScreen(page, 'vehicle-detail-offline');
+  });
+
   test('needs attention', async ({page}) => {
     await page.getByRole('button', {name: /vehicles? offline/}).scrollIntoViewIfNeeded();
     await captureScreen(page, 'attention-card');

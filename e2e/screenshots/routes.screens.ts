@@ -21,6 +21,7 @@ test('routes', async ({app, page}) => {
   await openStopMenu(page, 5);
   await captureScreen(page, 'route-stop-menu');
   await pressButton(page, 'Edit window');
+  await expect(page.getByRole('button', {name: 'Save window'})).toBeInViewport({ratio: 1});
   await pressButton(page, /^To, /);
   await confirmPickerValue(page, '05:00');
   await pressButton(page, 'Save window');

@@ -2,6 +2,7 @@ import {screen, userEvent} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import type {AttentionBooking} from '@/shared/api/generated/api.schemas';
 import {buildAttention} from '../../../dev/fake-api/responses/fleet';
+import {buildRoute} from '../../../dev/fake-api/responses/routes';
 import {pressButton, renderApp} from '../../../test/renderApp';
 import {api} from '../../../test/testEnvironment';
 
@@ -50,6 +51,16 @@ it('calls the driver of a late booking', async () => {
   await pressButton('Call Mia Thompson');
 
   expect(openUrl).toHaveBeenCalledWith('tel:+61491570157');
+});
+
+it('opens the route of a late booking at its stop', async () => {
+  api.setResponse('GET /routes/*', buildRoute());
+  await renderLateBooking({id: 'booking-2'});
+  await pressButton(/3 running late/);
+
+  await pressButton('Open route');
+
+  expect(await screen.findByRole('button', {name: /2 King Street/})).toBeSelected();
 });
 
 it('says that a reassigned booking has left its route', async () => {

@@ -44,6 +44,15 @@ it('marks a message as read when it arrives in the open thread', async () => {
   });
 });
 
+it('shows a pending message while the history is loading', async () => {
+  api.setResponse('GET /conversations/*/messages', () => new Promise(() => {}));
+  await renderThread();
+
+  await sendText('Use the rear lane');
+
+  expect(await screen.findByText('Use the rear lane')).toBeOnTheScreen();
+});
+
 it('shows the read tick after a read receipt', async () => {
   await renderThread();
   await sendText('Use the rear lane');

@@ -23,17 +23,18 @@ export function BookingProblemCard({
   const navigation = useAppNavigation();
   const {id, ref, customerName, addressText, driver, routeId} = booking;
 
-  const routeActions = routeId
-    ? [
-        {
-          label: t('actions.openRoute'),
-          onPress: () => navigation.navigate('RouteEditor', {routeId}),
-        },
-      ]
-    : [];
+  const routeAction = routeId
+    ? {
+        label: t('actions.openRoute'),
+        onPress: () => navigation.navigate('RouteEditor', {routeId, bookingId: id}),
+      }
+    : {
+        label: t('actions.addToRoute'),
+        onPress: () => navigation.navigate('AddToRoute', {bookingId: id}),
+      };
   const actionsByGroup = {
-    late: [...routeActions, {label: t('actions.reassign'), onPress: () => onAssign(booking)}],
-    unassigned: [{label: t('actions.assign'), onPress: () => onAssign(booking)}],
+    late: [routeAction, {label: t('actions.reassign'), onPress: () => onAssign(booking)}],
+    unassigned: [routeAction, {label: t('actions.assign'), onPress: () => onAssign(booking)}],
     failed: [
       {
         label: t('actions.bookAgain'),

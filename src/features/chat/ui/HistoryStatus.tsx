@@ -7,7 +7,7 @@ import type {MessagesQuery} from '../model/useMessages';
 /** Shown above the oldest loaded message while earlier ones are missing. */
 export function HistoryStatus({query}: {query: MessagesQuery}): ReactElement | null {
   const {t} = useTranslation('chat');
-  if (!query.hasNextPage && !query.isLoadingError) {
+  if (query.data && !query.hasNextPage) {
     return null;
   }
   return (

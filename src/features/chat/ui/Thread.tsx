@@ -27,8 +27,9 @@ export function Thread({conversation}: {conversation: Conversation}): ReactEleme
           <Notice tone="neutral" message={t('thread.inactive', {name})} />
         )
       }>
-      {rows.length > 0 && !query.isPending ? (
-        <MessageList rows={rows} query={query} />
+      {rows.length > 0 ? (
+        // The key restarts the list at its end when the history arrives above pending messages.
+        <MessageList key={String(query.data === undefined)} rows={rows} query={query} />
       ) : (
         <ThreadPlaceholder conversation={conversation} query={query} />
       )}

@@ -49,7 +49,7 @@ export function useAddToRoute(bookingId: string): AddToRoute {
     onSuccess(route) {
       if (route) {
         showToast(t('fit.done'));
-        navigation.replace('RouteEditor', {routeId: route.id});
+        navigation.replace('RouteEditor', {routeId: route.id, bookingId});
       }
     },
   });

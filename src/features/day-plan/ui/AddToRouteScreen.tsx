@@ -1,22 +1,20 @@
-import Route from 'lucide-react-native/icons/route';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useBooking} from '@/entities/booking/useBooking';
+import {RouteErrorNotice} from '@/entities/route/RouteErrorNotice';
 import {joinParts} from '@/shared/lib/text';
-import {openTab} from '@/shared/navigation/openTab';
 import type {ScreenProps} from '@/shared/navigation/paramLists';
 import {Button} from '@/shared/ui/buttons/Button';
 import {SectionLabel} from '@/shared/ui/display/SectionLabel';
-import {EmptyState} from '@/shared/ui/feedback/EmptyState';
-import {ErrorNotice} from '@/shared/ui/feedback/ErrorNotice';
 import {QueryView} from '@/shared/ui/feedback/QueryView';
 import {RowsSkeleton} from '@/shared/ui/feedback/RowsSkeleton';
 import {Screen} from '@/shared/ui/layout/Screen';
 import {ScrollContent} from '@/shared/ui/layout/ScrollContent';
 import {useAddToRoute} from '../model/useAddToRoute';
+import {NoRouteFits} from './NoRouteFits';
 import {RouteFitCard} from './RouteFitCard';
 
-export function AddToRouteScreen({route, navigation}: ScreenProps<'AddToRoute'>): ReactElement {
+export function AddToRouteScreen({route}: ScreenProps<'AddToRoute'>): ReactElement {
   const {t} = useTranslation('dayPlan', {keyPrefix: 'fit'});
   const {data: booking} = useBooking(route.params.bookingId);
   const {fitsQuery, selectedFit, selectRoute, insertion, reloadFits} = useAddToRoute(
@@ -26,10 +24,11 @@ export function AddToRouteScreen({route, navigation}: ScreenProps<'AddToRoute'>)
     <Screen
       title={t('title')}
       subtitle={joinParts(booking?.ref, booking?.customer.name)}
+      dataUpdatedAt={fitsQuery.dataUpdatedAt}
       footer={
         selectedFit && (
           <>
-            <ErrorNotice error={insertion.error} onReload={reloadFits} />
+            <RouteErrorNotice error={insertion.error} onReload={reloadFits} />
             <Button
               label={t('add')}
               isLoading={insertion.isPending}
@@ -41,15 +40,7 @@ export function AddToRouteScreen({route, navigation}: ScreenProps<'AddToRoute'>)
       <QueryView query={fitsQuery} skeleton={<RowsSkeleton />}>
         {fits =>
           fits.length === 0 ? (
-            <EmptyState
-              icon={Route}
-              title={t('emptyTitle')}
-              message={t('emptyMessage')}
-              action={{
-                label: t('viewRoutes'),
-                onPress: () => openTab(navigation, 'Routes', {date: booking?.deliveryDate}),
-              }}
-            />
+            <NoRouteFits booking={booking} />
           ) : (
             <ScrollContent onRefresh={fitsQuery.refetch}>
               <SectionLabel isAboveCard label={t('heading')} />

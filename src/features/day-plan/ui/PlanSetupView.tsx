@@ -31,6 +31,7 @@ export function PlanSetupView({date, setup}: {date: string; setup: PlanSetup}): 
       leading="close"
       title={t('title')}
       subtitle={formatDate(date, 'long')}
+      dataUpdatedAt={optionsQuery.dataUpdatedAt}
       footer={canPlan && footer}>
       <QueryView query={optionsQuery} skeleton={<RowsSkeleton />}>
         {options => <VehicleChoice options={options} setup={setup} />}

@@ -28,3 +28,9 @@ export function sortStops(stops: RouteStop[], stopIds: string[]): RouteStop[] {
 export function renumberStops(stops: RouteStop[]): RouteStop[] {
   return stops.map((stop, index) => (stop.seq === index + 1 ? stop : {...stop, seq: index + 1}));
 }
+
+/** Returns the stop before the first unfinished one, or undefined unless the route is in progress. */
+export function findLastVisitedStop(stops: RouteStop[]): RouteStop | undefined {
+  const nextIndex = stops.findIndex(stop => !stop.isFinished);
+  return nextIndex > 0 ? stops[nextIndex - 1] : undefined;
+}

@@ -1,10 +1,6 @@
-import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {sendWithCapacityCheck} from '@/entities/capacity/sendWithCapacityCheck';
-import {getRouteQueryKey} from '@/entities/route/useRoute';
-import type {Route} from '@/shared/api/generated/api.schemas';
-import {createRoute} from '@/shared/api/generated/routes';
+import {useCreateRoute} from '@/entities/route/useCreateRoute';
 import {useDiscardGuard} from '@/shared/forms/useDiscardGuard';
 import {useAppNavigation} from '@/shared/navigation/paramLists';
 import {useServices} from '@/shared/services/useServices';
@@ -24,7 +20,6 @@ interface NewRouteForm {
 export function useNewRouteForm(date: string): NewRouteForm {
   const {t} = useTranslation('routes');
   const navigation = useAppNavigation();
-  const queryClient = useQueryClient();
   const {createId} = useServices();
   const [id] = useState(() => createId());
   const [crew, setCrew] = useState<Crew>({driver: null, jockey: null});
@@ -33,20 +28,11 @@ export function useNewRouteForm(date: string): NewRouteForm {
   const {allowLeaving} = useDiscardGuard(
     picker.selectedIds.length > 0 || crew.driver !== null || crew.jockey !== null,
   );
-  const {mutate, error, isPending} = useMutation({
-    mutationFn: () =>
-      sendWithCapacityCheck(overrideCapacity => createRoute({...input, overrideCapacity})),
-    meta: {changes: ['routes', 'bookings']},
+  const {mutate, error, isPending} = useCreateRoute(route => {
+    allowLeaving();
+    navigation.replace('RouteEditor', {routeId: route.id});
+    showToast(t('form.created'));
   });
-
-  function openRoute(route: Route | null): void {
-    if (route) {
-      queryClient.setQueryData(getRouteQueryKey(route.id), route);
-      allowLeaving();
-      navigation.replace('RouteEditor', {routeId: route.id});
-      showToast(t('form.created'));
-    }
-  }
 
   return {
     crew,
@@ -54,6 +40,6 @@ export function useNewRouteForm(date: string): NewRouteForm {
     picker,
     error,
     isSaving: isPending,
-    submitForm: () => mutate(undefined, {onSuccess: openRoute}),
+    submitForm: () => mutate(input),
   };
 }

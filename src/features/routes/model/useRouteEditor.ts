@@ -24,9 +24,11 @@ export interface RouteEditor {
   closeSheet: () => void;
 }
 
-export function useRouteEditor(route: Route): RouteEditor {
+export function useRouteEditor(route: Route, initialBookingId: string | undefined): RouteEditor {
   const {stops, pendingTypes, applyEdit} = usePendingEdits(route);
-  const [focusedStopId, setFocusedStopId] = useState<string | null>(null);
+  const [focusedStopId, setFocusedStopId] = useState(
+    () => stops.find(stop => stop.isPrimary && stop.bookingId === initialBookingId)?.id,
+  );
   const [visibleSheet, setVisibleSheet] = useState<EditorSheet | null>(null);
 
   const openStopMenu = useCallback((stop: RouteStop) => {

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {xor} from 'es-toolkit';
 import {useCallback, useMemo, useState} from 'react';
 import type {RouteStop} from '@/shared/api/generated/api.schemas';
@@ -19,7 +20,7 @@ export function useStopSelection(stops: RouteStop[]): StopSelection {
     [chosenIds, stops],
   );
   const endSelection = (): void => setChosenIds(null);
-  useAndroidBack(chosenIds !== null, endSelection);
+  useAndroidBack(useIsFocused() && chosenIds !== null, endSelection);
 
   return {
     selectedIds,

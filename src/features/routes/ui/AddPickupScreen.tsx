@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AddressField} from '@/entities/address/AddressField';
+import {RouteErrorNotice} from '@/entities/route/RouteErrorNotice';
 import {useRoute} from '@/entities/route/useRoute';
 import type {Address} from '@/shared/api/generated/api.schemas';
 import {addStop} from '@/shared/api/generated/routes';
@@ -13,7 +14,6 @@ import {FormContent} from '@/shared/ui/layout/FormContent';
 import {Screen} from '@/shared/ui/layout/Screen';
 import {getRouteSubtitle} from '../model/describeRoute';
 import {useRouteSubmission} from '../model/useRouteSubmission';
-import {RouteErrorNotice} from './RouteErrorNotice';
 import {StopSuggestions, type NewStop} from './StopSuggestions';
 
 export function AddPickupScreen({route: {params}}: ScreenProps<'AddPickup'>): ReactElement {

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {sendWithCapacityCheck} from '@/entities/capacity/sendWithCapacityCheck';
+import {RouteErrorNotice} from '@/entities/route/RouteErrorNotice';
 import {addRouteBookings} from '@/shared/api/generated/routes';
 import {formatDate} from '@/shared/lib/formatDate';
 import type {ScreenProps} from '@/shared/navigation/paramLists';
@@ -9,7 +10,6 @@ import {Screen} from '@/shared/ui/layout/Screen';
 import {useBookingPicker} from '../model/useBookingPicker';
 import {useRouteSubmission} from '../model/useRouteSubmission';
 import {BookingPickerList} from './BookingPickerList';
-import {RouteErrorNotice} from './RouteErrorNotice';
 
 export function AddRouteBookingsScreen({route}: ScreenProps<'AddRouteBookings'>): ReactElement {
   const {t} = useTranslation('routes');

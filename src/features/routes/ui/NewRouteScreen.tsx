@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {RouteErrorNotice} from '@/entities/route/RouteErrorNotice';
 import {formatDate} from '@/shared/lib/formatDate';
 import type {ScreenProps} from '@/shared/navigation/paramLists';
 import {Button} from '@/shared/ui/buttons/Button';
@@ -8,7 +9,6 @@ import {Screen} from '@/shared/ui/layout/Screen';
 import {useNewRouteForm} from '../model/useNewRouteForm';
 import {BookingPickerList} from './BookingPickerList';
 import {CrewFields} from './CrewFields';
-import {RouteErrorNotice} from './RouteErrorNotice';
 
 export function NewRouteScreen({route: {params}}: ScreenProps<'NewRoute'>): ReactElement {
   const {t} = useTranslation('routes');

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '@/shared/navigation/paramLists';
 import {EmptyState} from '@/shared/ui/feedback/EmptyState';
+import {findLastVisitedStop} from '../model/stopOrder';
 import type {RouteEditor} from '../model/useRouteEditor';
 import {useStopScrolling} from '../model/useStopScrolling';
 import {RouteMap} from './RouteMap';
@@ -16,7 +17,7 @@ export function RouteEditorContent({editor}: {editor: RouteEditor}): ReactElemen
   const {t} = useTranslation('routes');
   const navigation = useAppNavigation();
   const {route, stops, focusedStop} = editor;
-  const scrolling = useStopScrolling(stops);
+  const scrolling = useStopScrolling(stops, (focusedStop ?? findLastVisitedStop(stops))?.id);
   const [height, setHeight] = useState(0);
 
   function showStop(stopId: string): void {

@@ -13,7 +13,12 @@ export function RouteEditorScreen({route: {params}}: ScreenProps<'RouteEditor'>)
       title={t('editor.title')}
       skeleton={<RouteEditorSkeleton />}>
       {(route, dataUpdatedAt) => (
-        <RouteEditorView key={route.id} route={route} dataUpdatedAt={dataUpdatedAt} />
+        <RouteEditorView
+          key={route.id}
+          route={route}
+          initialBookingId={params.bookingId}
+          dataUpdatedAt={dataUpdatedAt}
+        />
       )}
     </RouteLoader>
   );

@@ -16,12 +16,17 @@ import {RouteEditorSheets} from './RouteEditorSheets';
 
 interface RouteEditorViewProps {
   route: Route;
+  initialBookingId: string | undefined;
   dataUpdatedAt: number;
 }
 
-export function RouteEditorView({route, dataUpdatedAt}: RouteEditorViewProps): ReactElement {
+export function RouteEditorView({
+  route,
+  initialBookingId,
+  dataUpdatedAt,
+}: RouteEditorViewProps): ReactElement {
   const {t} = useTranslation(['routes', 'common']);
-  const editor = useRouteEditor(route);
+  const editor = useRouteEditor(route, initialBookingId);
   const {selectedIds, selectUnfinishedStops, endSelection} = editor.selection;
 
   const routeHeader: HeaderProps = {

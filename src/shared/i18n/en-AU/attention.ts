@@ -28,6 +28,7 @@ export const attention = {
   },
   actions: {
     openRoute: 'Open route',
+    addToRoute: 'Add to route',
     reassign: 'Reassign',
     assign: 'Assign driver',
     call: 'Call {{name}}',

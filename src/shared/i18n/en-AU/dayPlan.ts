@@ -64,7 +64,7 @@ export const dayPlan = {
     done: 'Added to the route',
     emptyTitle: 'No route to add it to',
     emptyMessage: 'This day has no route that can reach the booking.',
-    viewRoutes: 'View routes',
+    newRoute: 'Start a new route',
   },
 } as const;
 

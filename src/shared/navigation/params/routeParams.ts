@@ -1,7 +1,8 @@
 export type RoutesTabParams = {date?: string} | undefined;
 
 export type RouteParams = {
-  RouteEditor: {routeId: string};
+  /** Opens at the primary stop of `bookingId`. */
+  RouteEditor: {routeId: string; bookingId?: string};
   NewRoute: {date: string};
   EditRoute: {routeId: string};
   AddRouteBookings: {routeId: string; date: string};

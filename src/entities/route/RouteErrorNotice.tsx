@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {getRouteErrorMessage} from '@/entities/route/getRouteErrorMessage';
 import {hasErrorCode} from '@/shared/api/ApiError';
 import {ErrorNotice} from '@/shared/ui/feedback/ErrorNotice';
 import {Notice} from '@/shared/ui/feedback/Notice';
+import {getRouteErrorMessage} from './getRouteErrorMessage';
 
 interface RouteErrorNoticeProps {
   error: Error | null;
