@@ -54,4 +54,6 @@ await runCommand(async () => {
   await server.stop();
   await closeAdapters(adapters);
   adapters.logger.info('Server stopped');
+  // During a database outage, pg-listen keeps reconnecting after it is closed.
+  process.exit(0);
 });

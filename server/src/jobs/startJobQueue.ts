@@ -13,6 +13,7 @@ export async function startJobQueue(database: Database, logger: Logger): Promise
     superviseIntervalSeconds: SUPERVISION_INTERVAL_SECONDS,
     monitorIntervalSeconds: SUPERVISION_INTERVAL_SECONDS,
   });
-  jobQueue.on('error', error => logger.error({err: error}, 'Job queue failed'));
+  // pg-boss emits plain objects, of which the log's error serialiser keeps nothing.
+  jobQueue.on('error', ({message}) => logger.error({reason: message}, 'Job queue failed'));
   return jobQueue.start();
 }

@@ -10,7 +10,8 @@ import {insertTestRoute} from '../routeFactories.ts';
 import {fetchRoute, insertDeliveries} from '../routeRequests.ts';
 import {server, setUpTestServer} from '../testServer.ts';
 import {openSocket} from '../testSocket.ts';
-import {interruptWrite, terminateConnections} from './databaseFaults.ts';
+import {interruptWrite, startDatabaseProxy, terminateConnections} from './databaseFaults.ts';
+import {startServerProcess} from './serverProcess.ts';
 import {queueRouteSms} from './smsRequests.ts';
 
 setUpTestServer(() => ({smsGateway: createFakeSmsGateway()}));
@@ -67,6 +68,15 @@ it('runs jobs again', async () => {
   const listOutcomes = await queueRouteSms(server.adminApi, 1);
 
   await expect.poll(listOutcomes).toEqual(['sent']);
+});
+
+it('exits on SIGTERM during an outage', async () => {
+  const {url, stopProxy} = await startDatabaseProxy();
+  const {adminApi, sendSignal} = await startServerProcess({DATABASE_URL: url});
+  stopProxy();
+  await adminApi.get('/bookings').expect(503);
+
+  expect(await sendSignal('SIGTERM')).toBe(0);
 });
 
 it('frees the pool slot of a connection that is lost as its transaction begins', async () => {

@@ -1,6 +1,9 @@
+import {once} from 'node:events';
+import net, {type AddressInfo} from 'node:net';
+import {pipeline} from 'node:stream';
 import {noop} from 'es-toolkit';
 import pg from 'pg';
-import {expect} from 'vitest';
+import {expect, onTestFinished} from 'vitest';
 import {server} from '../testServer.ts';
 
 const APPLICATION_NAME = 'fault-injection';
@@ -27,6 +30,27 @@ export async function terminateConnections() {
       [APPLICATION_NAME],
     ),
   );
+}
+
+/** Starts a loopback proxy to the test's database. Stopping it is an outage for the clients of `url`. */
+export async function startDatabaseProxy() {
+  const {host, port} = new pg.Client(server.databaseUrl);
+  const sockets: net.Socket[] = [];
+  const proxy = net.createServer(socket => {
+    sockets.push(socket);
+    pipeline(socket, net.connect(port, host), socket, noop);
+  });
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+
+  function stopProxy() {
+    proxy.close();
+    sockets.forEach(socket => socket.destroy());
+  }
+
+  onTestFinished(stopProxy);
+  const url = new URL(server.databaseUrl);
+  url.host = `127.0.0.1:${(proxy.address() as AddressInfo).port}`;
+  return {url: url.href, stopProxy};
 }
 
 interface Interruption<Result> {

@@ -55,10 +55,10 @@ export async function startServerProcess(environment = {}, entryFile = SOURCE_EN
   server.clock.set(new Date());
   await server.database.update(accessTokens).set({expiresAt: getSessionExpiry(new Date())});
 
-  const {child, sendSignal, getOutput} = spawnServerProcess(environment, entryFile);
-  const url = await vi.waitUntil(() => {
+  const {child, exitCode, sendSignal, getOutput} = spawnServerProcess(environment, entryFile);
+  const url = await vi.waitUntil(async () => {
     if (child.exitCode !== null) {
-      throw new Error(`The server exited with code ${child.exitCode}: ${getOutput()}`);
+      throw new Error(`The server exited with code ${await exitCode}: ${getOutput()}`);
     }
     return /"url":"([^"]+)"/.exec(getOutput())?.[1];
   }, START_TIMEOUT_MS);

@@ -126,6 +126,16 @@ it.each([
   expect(await fetchRoute(route)).toMatchObject(expectedRoute);
 });
 
+it('delays the later stops when a parcel becomes a removal', async () => {
+  const {route, middleBooking} = await insertAssignedRoute();
+
+  await editBooking(middleBooking, {jobType: 'removal'});
+
+  const delayMs =
+    Date.parse((await fetchRoute(route)).stops[2].eta) - route.stops[2]!.eta!.getTime();
+  expect(delayMs).toBe(55 * 60_000);
+});
+
 it('keeps its version when a booking only progresses', async () => {
   const {route, middleBooking} = await insertAssignedRoute();
 

@@ -6,6 +6,7 @@ import {loadRoutes} from './loadRoutes.ts';
 import {recomputeRoutes, type RouteDependencies} from './recomputeRoute.ts';
 import {limitRoutingTime} from './routeLegs.ts';
 import {getStopBookings, type RoutePlan} from './routePlan.ts';
+import {hasOutdatedEtas} from './scheduleStops.ts';
 import {routeStops} from './tables.ts';
 
 interface SyncResult {
@@ -32,7 +33,7 @@ async function updateRoutesOfBookings(
     const keptBookings = getStopBookings(plan.stops);
     const totalAmount = sumBy(keptBookings, booking => booking.amount);
     // An unaffected route keeps its updatedAt, so a completed stop is no conflict for an open editor.
-    if (!isEqual(plan, route) || totalAmount !== route.totalAmount) {
+    if (!isEqual(plan, route) || totalAmount !== route.totalAmount || hasOutdatedEtas(route)) {
       changedPlans.push(plan);
     }
     const removedBookings = difference(getStopBookings(route.stops), keptBookings);
