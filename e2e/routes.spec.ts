@@ -74,10 +74,8 @@ test("a dispatcher moves a sick driver's run to another driver", async ({api, ap
   await openRoute(page);
 
   await pressButton(page, 'More actions');
-  await pressButton(page, /^Edit route/);
-  await pressButton(page, "Driver, Jack O'Brien");
+  await pressButton(page, /^Change driver/);
   await page.getByRole('radio', {name: /Mia Thompson/}).click();
-  await pressButton(page, 'Save route');
 
   await expect(page.getByRole('heading', {name: 'Mia Thompson'})).toBeVisible();
   await expect(page.getByRole('button', {name: 'Stop 1, Linh Nguyen'})).toBeVisible();

@@ -4,10 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import type {Route} from '@/shared/api/generated/api.schemas';
 import {formatDuration} from '@/shared/lib/formatDuration';
 import {joinParts} from '@/shared/lib/text';
-import {useAppNavigation} from '@/shared/navigation/paramLists';
+import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {AppText} from '@/shared/ui/AppText';
 import {Tag} from '@/shared/ui/display/Tag';
 import {Notice} from '@/shared/ui/feedback/Notice';
+import {RouteDriverSheet} from './RouteDriverSheet';
 
 interface StopListHeaderProps {
   route: Route;
@@ -16,7 +17,7 @@ interface StopListHeaderProps {
 
 export function StopListHeader({route, isSaving}: StopListHeaderProps): ReactElement {
   const {t} = useTranslation('routes');
-  const navigation = useAppNavigation();
+  const driverSheet = useDisclosure();
   const schedule = joinParts(
     t(route.depotAddress ? 'editor.leavesDepot' : 'status.starts', {startTime: route.startTime}),
     t('editor.driving', {duration: formatDuration(route.drivingMinutes)}),
@@ -27,10 +28,7 @@ export function StopListHeader({route, isSaving}: StopListHeaderProps): ReactEle
         <Notice
           tone="warning"
           message={t('editor.needsDriver')}
-          action={{
-            label: t('editor.chooseDriver'),
-            onPress: () => navigation.navigate('EditRoute', {routeId: route.id}),
-          }}
+          action={{label: t('editor.chooseDriver'), onPress: driverSheet.open}}
         />
       )}
       {route.isPathEstimated && <Notice tone="warning" message={t('editor.estimatedPath')} />}
@@ -40,6 +38,7 @@ export function StopListHeader({route, isSaving}: StopListHeaderProps): ReactEle
         </AppText>
         {route.avoidTolls && <Tag label={t('editor.noTolls')} />}
       </View>
+      <RouteDriverSheet route={route} sheet={driverSheet} />
     </View>
   );
 }

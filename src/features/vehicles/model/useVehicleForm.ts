@@ -1,15 +1,11 @@
 import {yupResolver} from '@hookform/resolvers/yup';
-import {useMutation, useQueryClient} from '@tanstack/react-query';
-import {useState} from 'react';
-import {useForm, type UseFormReturn} from 'react-hook-form';
+import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import type {Vehicle} from '@/shared/api/generated/api.schemas';
 import {createVehicle, getVehicle, updateVehicle} from '@/shared/api/generated/vehicles';
-import {applyFieldErrors} from '@/shared/forms/applyFieldErrors';
-import {useDiscardGuard} from '@/shared/forms/useDiscardGuard';
+import {useRecordForm, type RecordForm} from '@/shared/forms/useRecordForm';
 import {useAppNavigation} from '@/shared/navigation/paramLists';
-import {useServices} from '@/shared/services/useServices';
-import {showErrorToast, showToast} from '@/shared/ui/feedback/toastStore';
+import {showToast} from '@/shared/ui/feedback/toastStore';
 import {
   toVehicleFormValues,
   toVehicleInput,
@@ -18,64 +14,32 @@ import {
 } from './vehicleForm';
 import {getVehicleQueryKey} from './vehicleQueries';
 
-interface VehicleFormState {
-  form: UseFormReturn<VehicleFormValues>;
-  /** A failure that belongs to no field. */
-  error: Error | null;
-  isSaving: boolean;
-  saveVehicle: () => void;
-  reloadVehicle: () => void;
-  allowLeaving: () => void;
+function saveVehicle(
+  values: VehicleFormValues,
+  id: string,
+  updatedAt: string | undefined,
+): Promise<Vehicle> {
+  const fields = toVehicleInput(values);
+  return updatedAt ? updateVehicle(id, {...fields, updatedAt}) : createVehicle({...fields, id});
 }
 
 /** Edits `vehicle`, or adds one if it is undefined. */
-export function useVehicleForm(vehicle: Vehicle | undefined): VehicleFormState {
+export function useVehicleForm(vehicle: Vehicle | undefined): RecordForm<VehicleFormValues> {
   const {t} = useTranslation('vehicles');
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
-  const {createId} = useServices();
-  const [id] = useState(() => vehicle?.id ?? createId());
-  // The version that the fields were filled from, which a background refetch must not advance.
-  const [updatedAt, setUpdatedAt] = useState(vehicle?.updatedAt);
-  const [error, setError] = useState<Error | null>(null);
-  const form = useForm({
-    defaultValues: toVehicleFormValues(vehicle),
+
+  return useRecordForm({
+    initialRecord: vehicle,
     resolver: yupResolver(vehicleFormSchema),
-  });
-  const {allowLeaving} = useDiscardGuard(form.formState.isDirty);
-
-  const saveMutation = useMutation({
-    mutationFn: (values: VehicleFormValues) =>
-      updatedAt
-        ? updateVehicle(id, {...toVehicleInput(values), updatedAt})
-        : createVehicle({...toVehicleInput(values), id}),
-    meta: {changes: ['vehicles', 'drivers']},
-    onMutate: () => setError(null),
-    onSuccess(savedVehicle) {
-      queryClient.setQueryData(getVehicleQueryKey(id), savedVehicle);
+    changes: ['vehicles', 'drivers'],
+    toFormValues: toVehicleFormValues,
+    loadRecord: getVehicle,
+    saveRecord: saveVehicle,
+    onSaved(savedVehicle) {
+      queryClient.setQueryData(getVehicleQueryKey(savedVehicle.id), savedVehicle);
       showToast(t('form.saved', {rego: savedVehicle.rego}));
-      allowLeaving();
-      navigation.popTo('VehicleDetail', {vehicleId: id});
+      navigation.popTo('VehicleDetail', {vehicleId: savedVehicle.id});
     },
-    onError: saveError => setError(applyFieldErrors(form, saveError).length > 0 ? null : saveError),
   });
-
-  const reloadMutation = useMutation({
-    mutationFn: () => getVehicle(id),
-    onSuccess(currentVehicle) {
-      form.reset(toVehicleFormValues(currentVehicle));
-      setUpdatedAt(currentVehicle.updatedAt);
-      setError(null);
-    },
-    onError: showErrorToast,
-  });
-
-  return {
-    form,
-    error,
-    isSaving: saveMutation.isPending,
-    saveVehicle: () => void form.handleSubmit(values => saveMutation.mutate(values))(),
-    reloadVehicle: () => reloadMutation.mutate(),
-    allowLeaving,
-  };
 }

@@ -1,34 +1,23 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {Chip} from '@/shared/ui/inputs/Chip';
-import {SearchField} from '@/shared/ui/inputs/SearchField';
-import {ScrollRow} from '@/shared/ui/layout/ScrollRow';
+import {FilterBar} from '@/shared/ui/inputs/FilterBar';
 import {PRESENCE_FILTERS, type VehicleFilters} from '../model/useVehicleFilters';
 
 export function VehicleFilterBar({filters}: {filters: VehicleFilters}): ReactElement {
   const {t} = useTranslation('vehicles');
+  const options = PRESENCE_FILTERS.map(value => ({
+    value,
+    label: t(`filters.${value}`),
+    count: filters.vehiclesByPresence[value].length,
+  }));
   return (
-    <>
-      <SearchField
-        label={t('search')}
-        value={filters.searchText}
-        onChangeText={filters.setSearchText}
-        style={styles.search}
-      />
-      <ScrollRow>
-        {PRESENCE_FILTERS.map(presence => (
-          <Chip
-            key={presence}
-            label={t(`filters.${presence}`)}
-            count={filters.vehiclesByPresence[presence].length}
-            isSelected={presence === filters.presence}
-            onPress={() => filters.setPresence(presence)}
-          />
-        ))}
-      </ScrollRow>
-    </>
+    <FilterBar
+      searchLabel={t('search')}
+      searchText={filters.searchText}
+      onSearchTextChange={filters.setSearchText}
+      options={options}
+      value={filters.presence}
+      onChange={filters.setPresence}
+    />
   );
 }
-
-const styles = StyleSheet.create({search: {paddingHorizontal: 16, paddingTop: 12}});

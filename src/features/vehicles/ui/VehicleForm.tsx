@@ -2,11 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Vehicle} from '@/shared/api/generated/api.schemas';
 import {FormTextField} from '@/shared/forms/FormTextField';
+import {RecordFormFooter} from '@/shared/forms/RecordFormFooter';
 import {openTab} from '@/shared/navigation/openTab';
 import {useAppNavigation} from '@/shared/navigation/paramLists';
-import {Button} from '@/shared/ui/buttons/Button';
 import {Card} from '@/shared/ui/display/Card';
-import {ErrorNotice} from '@/shared/ui/feedback/ErrorNotice';
 import {FormContent} from '@/shared/ui/layout/FormContent';
 import {Screen} from '@/shared/ui/layout/Screen';
 import {useVehicleForm} from '../model/useVehicleForm';
@@ -18,10 +17,10 @@ import {VehicleScheduleFields} from './VehicleScheduleFields';
 export function VehicleForm({vehicle}: {vehicle: Vehicle | undefined}): ReactElement {
   const {t} = useTranslation('vehicles');
   const navigation = useAppNavigation();
-  const {form, error, isSaving, saveVehicle, reloadVehicle, allowLeaving} = useVehicleForm(vehicle);
+  const {form, ...state} = useVehicleForm(vehicle);
 
   function openVehicleList(): void {
-    allowLeaving();
+    state.allowLeaving();
     openTab(navigation, 'Vehicles');
   }
 
@@ -30,12 +29,7 @@ export function VehicleForm({vehicle}: {vehicle: Vehicle | undefined}): ReactEle
       leading="close"
       title={vehicle ? t('form.editTitle') : t('form.addTitle')}
       subtitle={vehicle?.rego}
-      footer={
-        <>
-          <ErrorNotice error={error} onReload={reloadVehicle} />
-          <Button label={t('form.save')} isLoading={isSaving} onPress={saveVehicle} />
-        </>
-      }>
+      footer={<RecordFormFooter submitLabel={t('form.save')} state={state} />}>
       <FormContent>
         <Card>
           <FormTextField

@@ -1,23 +1,17 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '@/shared/navigation/paramLists';
-import {LoadFailure} from '@/shared/ui/feedback/LoadFailure';
-import {SectionsSkeleton} from '@/shared/ui/feedback/SectionsSkeleton';
-import {Screen} from '@/shared/ui/layout/Screen';
+import {LoadingScreen} from '@/shared/ui/layout/LoadingScreen';
 import {useVehicle} from '../model/vehicleQueries';
 import {VehicleForm} from './VehicleForm';
 
 export function VehicleFormScreen({route}: ScreenProps<'VehicleForm'>): ReactElement {
   const {t} = useTranslation('vehicles');
   const vehicleId = route.params?.vehicleId;
-  const {data: vehicle, error, refetch} = useVehicle(vehicleId);
+  const query = useVehicle(vehicleId);
 
-  if (vehicle || !vehicleId) {
-    return <VehicleForm vehicle={vehicle} />;
+  if (vehicleId && !query.data) {
+    return <LoadingScreen leading="close" title={t('form.editTitle')} query={query} />;
   }
-  return (
-    <Screen leading="close" title={t('form.editTitle')}>
-      {error ? <LoadFailure error={error} onRetry={() => void refetch()} /> : <SectionsSkeleton />}
-    </Screen>
-  );
+  return <VehicleForm vehicle={query.data} />;
 }
