@@ -18,6 +18,7 @@ const brandColors = {
   onBadge: '#FFFFFF',
   switchThumb: '#FFFFFF',
   scrim: '#000000',
+  heatmap: '#2BA3BD',
   focusRing: 'rgba(98, 198, 218, 0.22)',
 };
 
@@ -34,6 +35,7 @@ const lightPalette = {
   surfaceVariant: '#E7EDF0',
   selectedSegment: '#FFFFFF',
   outline: '#DCE4E8',
+  fieldOutline: '#C6D1D7',
   controlOutline: '#84949F',
   textPrimary: '#14242C',
   textSecondary: '#586874',
@@ -68,6 +70,7 @@ const darkPalette: Palette = {
   surfaceVariant: '#1D2A32',
   selectedSegment: '#33454F',
   outline: '#27363F',
+  fieldOutline: '#40525D',
   controlOutline: '#64767F',
   textPrimary: '#EEF3F5',
   textSecondary: '#98A9B3',

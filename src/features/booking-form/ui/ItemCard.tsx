@@ -3,11 +3,9 @@ import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {FormTextField} from '@/shared/forms/FormTextField';
 import {TextButton} from '@/shared/ui/buttons/TextButton';
-import {Columns} from '@/shared/ui/layout/Columns';
 import type {BookingFormValues} from '../model/formValues';
 import {FormCard} from './FormCard';
-
-const NUMBER_FIELDS = ['qty', 'weightKg', 'volumeM3'] as const;
+import {ItemNumberFields} from './ItemNumberFields';
 
 interface ItemCardProps {
   index: number;
@@ -43,25 +41,7 @@ export function ItemCard({index, example, onRemove}: ItemCardProps): ReactElemen
         returnKeyType="next"
         onSubmitEditing={() => setFocus(`items.${index}.qty`)}
       />
-      <Columns>
-        {NUMBER_FIELDS.map((field, fieldIndex) => {
-          const nextField = NUMBER_FIELDS[fieldIndex + 1];
-          return (
-            <FormTextField
-              key={field}
-              control={control}
-              name={`items.${index}.${field}`}
-              label={t(`items.${field}`)}
-              aria-label={t('items.fieldLabel', {number, field: t(`items.${field}`)})}
-              placeholder="0"
-              inputMode={field === 'qty' ? 'numeric' : 'decimal'}
-              selectTextOnFocus
-              returnKeyType={nextField ? 'next' : 'done'}
-              onSubmitEditing={() => nextField && setFocus(`items.${index}.${nextField}`)}
-            />
-          );
-        })}
-      </Columns>
+      <ItemNumberFields index={index} />
     </FormCard>
   );
 }

@@ -6,6 +6,7 @@ import type {NewBooking, Quote} from '@/shared/api/generated/api.schemas';
 import {formatMoney} from '@/shared/lib/money';
 import {joinParts} from '@/shared/lib/text';
 import {AppText} from '@/shared/ui/AppText';
+import {TextButton} from '@/shared/ui/buttons/TextButton';
 import {DetailRow} from '@/shared/ui/display/DetailRow';
 import {Notice} from '@/shared/ui/feedback/Notice';
 import {RetryNotice} from '@/shared/ui/feedback/RetryNotice';
@@ -19,10 +20,16 @@ interface PriceCardProps {
   fields: Pick<NewBooking, 'amount' | 'codAmount'>;
   /** The saved amount of the booking that is being edited. */
   previousAmount?: number;
+  onEditPayment: () => void;
 }
 
-export function PriceCard({quoteQuery, fields, previousAmount}: PriceCardProps): ReactElement {
-  const {t} = useTranslation('bookingForm');
+export function PriceCard({
+  quoteQuery,
+  fields,
+  previousAmount,
+  onEditPayment,
+}: PriceCardProps): ReactElement {
+  const {t} = useTranslation(['bookingForm', 'common']);
   const quote = quoteQuery.data;
   const amount = fields.amount ?? 0;
 
@@ -45,7 +52,14 @@ export function PriceCard({quoteQuery, fields, previousAmount}: PriceCardProps):
   const isRate = quote.amount !== null;
   return (
     <FormCard
-      title={isRate ? joinParts(t('rate.title'), breakdown?.rateCardName) : t('payment.price')}>
+      title={isRate ? joinParts(t('rate.title'), breakdown?.rateCardName) : t('payment.price')}
+      action={
+        <TextButton
+          label={t('common:actions.edit')}
+          accessibilityLabel={t('review.editPayment')}
+          onPress={onEditPayment}
+        />
+      }>
       {breakdown && <RateBreakdownRows breakdown={breakdown} />}
       <View accessible style={styles.total}>
         <AppText variant="cardTitle">{t('rate.total')}</AppText>

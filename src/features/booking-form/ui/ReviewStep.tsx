@@ -22,6 +22,7 @@ export function ReviewStep({model}: {model: BookingFormModel}): ReactElement {
         quoteQuery={quoteQuery}
         fields={toBookingFields(values, quoteQuery.data?.amount ?? null)}
         previousAmount={booking?.amount}
+        onEditPayment={() => editStep('items')}
       />
     </>
   );

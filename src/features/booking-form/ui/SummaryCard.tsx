@@ -9,6 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {formatShortAddress} from '@/entities/address/formatAddress';
 import {formatSize} from '@/entities/booking/formatBooking';
 import {formatDistance} from '@/shared/lib/numbers';
+import {formatPhone} from '@/shared/lib/phone';
 import {joinParts} from '@/shared/lib/text';
 import {TextButton} from '@/shared/ui/buttons/TextButton';
 import {Card} from '@/shared/ui/display/Card';
@@ -39,8 +40,8 @@ export function SummaryCard({
     kind === 'delivery' ? [dropoffAddress, pickupAddress] : [pickupAddress, dropoffAddress];
   const otherEnd =
     useWarehouse || !otherAddress ? t('review.warehouse') : formatShortAddress(otherAddress);
-  const contact = joinParts(values.contactName.trim(), values.contactPhone.trim());
-  const notes = values.notes.trim();
+  const contactName = values.contactName.trim();
+  const contactDetails = joinParts(formatPhone(values.contactPhone.trim()), values.notes.trim());
   const items = toJobItems(values.items);
   const volumeM3 = sumBy(items, item => item.qty * item.volumeM3);
   const weightKg = sumBy(items, item => item.qty * item.weightKg);
@@ -76,11 +77,11 @@ export function SummaryCard({
           )}
           trailing={renderEditButton('addresses')}
         />
-        {(contact !== '' || notes !== '') && (
+        {(contactName !== '' || contactDetails !== '') && (
           <ListRow
             icon={StickyNote}
-            title={contact || t('contact.notes')}
-            subtitle={notes}
+            title={contactName || t('contact.notes')}
+            subtitle={contactDetails}
             trailing={renderEditButton('addresses', t('contact.notes'))}
           />
         )}

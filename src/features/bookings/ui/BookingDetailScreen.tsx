@@ -10,8 +10,8 @@ import {Screen} from '@/shared/ui/layout/Screen';
 import {ScrollContent} from '@/shared/ui/layout/ScrollContent';
 import {useBookingActions, type ActionName} from '../model/useBookingActions';
 import {useBookingEvents} from '../model/useBookingEvents';
+import {AssignmentCard} from './AssignmentCard';
 import {BookingActionSheets} from './BookingActionSheets';
-import {CrewCard} from './CrewCard';
 import {CustomerCard} from './CustomerCard';
 import {DetailFooter} from './DetailFooter';
 import {DetailHeaderActions} from './DetailHeaderActions';
@@ -45,7 +45,7 @@ export function BookingDetailScreen({route}: ScreenProps<'BookingDetail'>): Reac
         {data => (
           <ScrollContent onRefresh={() => Promise.all([query.refetch(), eventsQuery.refetch()])}>
             <SummaryCard booking={data} />
-            <CrewCard booking={data} onAssign={() => startAction('assign')} />
+            <AssignmentCard booking={data} onAssign={() => startAction('assign')} />
             <CustomerCard booking={data} />
             <JobCard booking={data} />
             <TimelineCard query={eventsQuery} />

@@ -35,7 +35,10 @@ export function JobCard({booking}: {booking: Booking}): ReactElement {
       <Divider />
       <DetailRow label={t('detail.payment')} value={t(`bookingTerms:paymentType.${paymentType}`)} />
       {paymentType === 'cod' && codAmount !== null && (
-        <DetailRow label={t('detail.codAmount')} value={formatMoney(codAmount)} />
+        <DetailRow
+          label={t(booking.status === 'delivered' ? 'detail.codCollected' : 'detail.codAmount')}
+          value={formatMoney(codAmount)}
+        />
       )}
       {distanceKm !== null && (
         <DetailRow label={t('detail.distance')} value={formatDistance(distanceKm)} />

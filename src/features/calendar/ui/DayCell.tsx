@@ -9,7 +9,7 @@ import {AppText} from '@/shared/ui/AppText';
 import {Touchable} from '@/shared/ui/Touchable';
 
 export const DAY_CELL_HEIGHT = 58;
-const BUSIEST_DAY_OPACITY = 0.24;
+const BUSIEST_DAY_OPACITY = 0.3;
 
 interface DayCellProps {
   date: string;
@@ -40,7 +40,7 @@ export function DayCell({
       })}
       onPress={() => openTab(navigation, 'Bookings', {date})}
       style={styles.cell}>
-      <View style={[StyleSheet.absoluteFill, styles.tint, {opacity}]} />
+      <View style={[StyleSheet.absoluteFill, styles.tint, isToday && styles.today, {opacity}]} />
       <AppText variant="rowTitle" weight="bold" color={color}>
         {formatDate(date, 'day')}
       </AppText>
@@ -53,5 +53,6 @@ export function DayCell({
 
 const useStyles = createThemedStyles(colors => ({
   cell: {minHeight: DAY_CELL_HEIGHT, alignItems: 'center', justifyContent: 'center'},
-  tint: {borderRadius: 12, backgroundColor: colors.primary},
+  tint: {borderRadius: 12, backgroundColor: colors.heatmap},
+  today: {backgroundColor: colors.primary},
 }));

@@ -37,5 +37,5 @@ export function StaffCard({user, onPress}: {user: StaffUser; onPress: () => void
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', gap: 12},
   heading: {flexDirection: 'row', alignItems: 'center', gap: 8},
-  text: {flex: 1},
+  text: {flex: 1, minWidth: 0},
 });

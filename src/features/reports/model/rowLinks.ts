@@ -8,7 +8,7 @@ export interface BookingLink {
   filters: BookingFilters;
 }
 
-interface ReportRow {
+export interface ReportRow {
   key: string;
   label: string;
 }

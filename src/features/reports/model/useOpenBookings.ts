@@ -22,9 +22,10 @@ export function useOpenBookings(): (link: BookingLink) => void {
   }
   return link => {
     const filters = {...scope.filters, ...link.filters};
+    const rangeLabel = formatRange(filters);
     navigation.navigate('BookingList', {
       title: link.label,
-      subtitle: joinParts(scope.title, formatRange(filters)),
+      subtitle: joinParts(scope.title, rangeLabel !== link.label && rangeLabel),
       filters,
     });
   };

@@ -1,16 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {UNFINISHED_STATUSES} from '@/entities/booking/bookingStatus';
-import type {CodReport} from '@/shared/api/generated/api.schemas';
 import {exportCodReport, getCodReport} from '@/shared/api/generated/reports';
 import {formatCompactMoney} from '@/shared/lib/money';
 import {useColors} from '@/shared/theme/useTheme';
 import {formatShare} from '../model/formatFigure';
-import {getDayLink, getDriverLink} from '../model/rowLinks';
 import {DonutCard} from './DonutCard';
-import {PeriodChartCard} from './PeriodChartCard';
+import {DriverAndDayBreakdown} from './DriverAndDayBreakdown';
 import {ReportLayout} from './ReportLayout';
-import {ReportTable, type TableColumn} from './ReportTable';
 
 const MEASURES = [
   {key: 'collected', tone: 'success', statuses: ['delivered']},
@@ -26,10 +23,6 @@ export function CodReportScreen(): ReactElement {
     label: t(`cod.${key}`),
     color: tones[tone].chart,
     filters: {status: [...statuses]},
-  }));
-  const columns = series.map(({key, label}): TableColumn<CodReport['totals']> => ({
-    title: label,
-    format: values => formatCompactMoney(values[key]),
   }));
 
   return (
@@ -49,20 +42,12 @@ export function CodReportScreen(): ReactElement {
             slices={series.map(entry => ({...entry, value: totals[entry.key]}))}
             formatValue={formatCompactMoney}
           />
-          <PeriodChartCard days={days} series={series} formatValue={formatCompactMoney} />
-          <ReportTable
-            labelTitle={t('driver')}
-            columns={columns}
-            rows={rows}
+          <DriverAndDayBreakdown
+            series={series}
             totals={totals}
-            getLink={getDriverLink}
-          />
-          <ReportTable
-            labelTitle={t('day')}
-            columns={columns}
-            rows={days}
-            totals={totals}
-            getLink={getDayLink}
+            drivers={rows}
+            days={days}
+            formatValue={formatCompactMoney}
           />
         </>
       )}

@@ -1,15 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {DeliveryTimeReport} from '@/shared/api/generated/api.schemas';
 import {exportDeliveryTimeReport, getDeliveryTimeReport} from '@/shared/api/generated/reports';
-import {formatNumber} from '@/shared/lib/numbers';
 import {useColors} from '@/shared/theme/useTheme';
 import {formatShare} from '../model/formatFigure';
-import {getDayLink, getDriverLink} from '../model/rowLinks';
 import {DonutCard} from './DonutCard';
-import {PeriodChartCard} from './PeriodChartCard';
+import {DriverAndDayBreakdown} from './DriverAndDayBreakdown';
 import {ReportLayout} from './ReportLayout';
-import {ReportTable, type TableColumn} from './ReportTable';
 
 const MEASURES = [
   {key: 'onTime', tone: 'success', timeliness: 'on_time'},
@@ -26,10 +22,6 @@ export function DeliveryTimeReportScreen(): ReactElement {
     color: tones[tone].chart,
     filters: {timeliness},
   }));
-  const columns = series.map(({key, label}): TableColumn<DeliveryTimeReport['totals']> => ({
-    title: label,
-    format: values => formatNumber(values[key]),
-  }));
 
   return (
     <ReportLayout
@@ -44,21 +36,7 @@ export function DeliveryTimeReportScreen(): ReactElement {
             centreLabel={t('deliveryTime.centreLabel')}
             slices={series.map(entry => ({...entry, value: totals[entry.key]}))}
           />
-          <PeriodChartCard days={days} series={series} />
-          <ReportTable
-            labelTitle={t('driver')}
-            columns={columns}
-            rows={rows}
-            totals={totals}
-            getLink={getDriverLink}
-          />
-          <ReportTable
-            labelTitle={t('day')}
-            columns={columns}
-            rows={days}
-            totals={totals}
-            getLink={getDayLink}
-          />
+          <DriverAndDayBreakdown series={series} totals={totals} drivers={rows} days={days} />
         </>
       )}
     </ReportLayout>

@@ -60,7 +60,7 @@ export function DriversReportScreen(): ReactElement {
                     value: format(totals),
                   }))}
                 />
-                <PeriodChartCard days={days} series={series} />
+                {days.length > 1 && <PeriodChartCard days={days} series={series} />}
                 <RankingCard
                   title={t('drivers.chartTitle')}
                   tone="primary"

@@ -1,18 +1,21 @@
+import {sum} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Button} from '@/shared/ui/buttons/Button';
 import {Card} from '@/shared/ui/display/Card';
 import {DividedRows} from '@/shared/ui/display/DividedRows';
 import {Touchable} from '@/shared/ui/Touchable';
 import type {BookingLink} from '../model/rowLinks';
 import {useOpenBookings} from '../model/useOpenBookings';
-import {TableRow} from './TableRow';
+import {MIN_LABEL_WIDTH, TableRow} from './TableRow';
 
 const PAGE_ROW_COUNT = 31;
 const HEADER_CHARACTER_WIDTH = 6.5;
 const CELL_CHARACTER_WIDTH = 7.6;
 const COLUMN_GAP = 9;
+/** The screen's padding, and the card's padding and border, on both sides. */
+const HORIZONTAL_INSET = 66;
 
 export interface TableColumn<Values> {
   title: string;
@@ -29,7 +32,7 @@ interface ReportTableProps<Values, Row> {
   getLink: (row: Row) => BookingLink;
 }
 
-/** A table whose rows open their bookings. It scrolls sideways only if its columns do not fit. */
+/** A table whose rows open their bookings. Where the columns do not fit, each label moves above its cells. */
 export function ReportTable<Values, Row extends Values & {key: string}>({
   labelTitle,
   columns,
@@ -39,7 +42,7 @@ export function ReportTable<Values, Row extends Values & {key: string}>({
   getLink,
 }: ReportTableProps<Values, Row>): ReactElement {
   const {t} = useTranslation('reports');
-  const {fontScale} = useWindowDimensions();
+  const {fontScale, width} = useWindowDimensions();
   const openBookings = useOpenBookings();
   const [visibleRowCount, setVisibleRowCount] = useState(PAGE_ROW_COUNT);
   const visibleRows = rows.slice(0, visibleRowCount);
@@ -51,6 +54,8 @@ export function ReportTable<Values, Row extends Values & {key: string}>({
       COLUMN_GAP
     );
   });
+
+  const isStacked = MIN_LABEL_WIDTH + sum(columnWidths) > width - HORIZONTAL_INSET;
 
   function renderRow(row: Row): ReactElement {
     const link = getLink(row);
@@ -66,6 +71,7 @@ export function ReportTable<Values, Row extends Values & {key: string}>({
           caption={link.caption}
           cells={columns.map(column => column.format(row))}
           columnWidths={columnWidths}
+          isStacked={isStacked}
         />
       </Touchable>
     );
@@ -73,29 +79,26 @@ export function ReportTable<Values, Row extends Values & {key: string}>({
 
   return (
     <Card variant="rows">
-      <ScrollView
-        horizontal
-        persistentScrollbar
-        alwaysBounceHorizontal={false}
-        contentContainerStyle={styles.table}>
-        <DividedRows>
+      <DividedRows>
+        <TableRow
+          kind="header"
+          label={labelTitle}
+          cells={columns.map(column => column.title)}
+          columnWidths={columnWidths}
+          isStacked={isStacked}
+        />
+        {visibleRows.map(renderRow)}
+        {!isTotalHidden && (
           <TableRow
-            kind="header"
-            label={labelTitle}
-            cells={columns.map(column => column.title)}
+            kind="total"
+            label={t('total')}
+            cells={columns.map(column => column.format(totals))}
             columnWidths={columnWidths}
+            isStacked={isStacked}
           />
-          {visibleRows.map(renderRow)}
-          {!isTotalHidden && (
-            <TableRow
-              kind="total"
-              label={t('total')}
-              cells={columns.map(column => column.format(totals))}
-              columnWidths={columnWidths}
-            />
-          )}
-        </DividedRows>
-      </ScrollView>
+        )}
+      </DividedRows>
+
       {rows.length > visibleRowCount && (
         <Button
           isCompact
@@ -110,6 +113,5 @@ export function ReportTable<Values, Row extends Values & {key: string}>({
 }
 
 const styles = StyleSheet.create({
-  table: {flexGrow: 1, flexDirection: 'column'},
   more: {marginBottom: 12},
 });

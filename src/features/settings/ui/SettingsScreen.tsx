@@ -29,8 +29,6 @@ export function SettingsScreen(): ReactElement {
         </Card>
         <SectionLabel isAboveCard label={t('appearance')} />
         <ThemeCard />
-        <SectionLabel isAboveCard label={t('about')} />
-        <AboutCard />
         <Button
           variant="dangerSecondary"
           icon={LogOut}
@@ -38,6 +36,8 @@ export function SettingsScreen(): ReactElement {
           isLoading={signOutMutation.isPending}
           onPress={signOutMutation.mutate}
         />
+        <SectionLabel isAboveCard label={t('about')} />
+        <AboutCard />
       </ScrollContent>
     </Screen>
   );

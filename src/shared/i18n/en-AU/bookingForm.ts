@@ -50,6 +50,7 @@ export const bookingForm = {
   items: {
     jobType: 'Job type',
     title: 'Item {{number}}',
+    fieldError: '{{field}}: {{message}}',
     fieldLabel: '{{field}}, item {{number}}',
     description: 'Description',
     descriptionRequired: 'Say what the item is',
@@ -88,6 +89,7 @@ export const bookingForm = {
   },
   review: {
     edit: 'Edit {{section}}',
+    editPayment: 'Edit payment',
     warehouse: 'the warehouse',
     otherEnd: {delivery: 'From {{otherEnd}}', collection: 'Collect and take to {{otherEnd}}'},
     byRoad: '{{distance}} by road',

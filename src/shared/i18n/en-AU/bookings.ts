@@ -36,6 +36,7 @@ export const bookings = {
   selection: {
     title: '{{selectedCount}} selected',
     prompt: 'Tap bookings to select them',
+    start: 'Select bookings',
     selectAll: 'Select all',
     deselectAll: 'Deselect all',
     limit: 'You can select up to {{limit}} bookings at a time',
@@ -171,6 +172,7 @@ export const bookings = {
     itemSize_other: '{{size}} each',
     payment: 'Payment',
     codAmount: 'Cash to collect',
+    codCollected: 'Cash collected',
     distance: 'Road distance',
     shippingLabels: 'Shipping labels',
     labelsNotRequired: 'Not required',

@@ -19,7 +19,7 @@ export const dispatch = {
     unavailable: 'Unavailable',
     temperature: '{{degrees}}°',
     range: '{{min}}–{{max}}°',
-    rainChance: 'Rain {{percentage}}%',
+    rainChance: 'Rain\u00a0{{percentage}}%',
     conditions: {
       clear: 'Clear',
       partly_cloudy: 'Partly cloudy',

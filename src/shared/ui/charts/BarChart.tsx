@@ -11,19 +11,17 @@ interface BarChartProps {
   series: ChartSeries[];
   columns: BarColumn[];
   formatValue?: (value: number) => string;
-  /** A shorter format for the value axis. */
-  formatTick?: (value: number) => string;
 }
 
-/** Stacked columns with axes and a legend. Tapping a column puts its values in the legend. */
+/** Stacked columns with axes and a legend. The legend has the values of the tapped or only column. */
 export function BarChart({
   series,
   columns,
   formatValue = formatNumber,
-  formatTick = formatValue,
 }: BarChartProps): ReactElement {
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
-  const selectedColumn = columns.find(column => column.key === selectedKey);
+  const selectedColumn =
+    columns.length === 1 ? columns[0] : columns.find(column => column.key === selectedKey);
 
   function listValues({values}: BarColumn): ChartSeries[] {
     return series.map(entry => ({
@@ -38,7 +36,7 @@ export function BarChart({
         series={series}
         columns={columns}
         selectedKey={selectedColumn?.key}
-        formatTick={formatTick}
+        formatTick={formatValue}
         describeColumn={column =>
           [column.title, ...listValues(column).map(entry => entry.label)].join(', ')
         }

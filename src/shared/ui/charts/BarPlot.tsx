@@ -1,5 +1,5 @@
 import {scaleLinear} from 'd3-scale';
-import {sumBy} from 'es-toolkit';
+import {meanBy, sumBy} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import Svg, {G, Line, Text} from 'react-native-svg';
@@ -14,6 +14,7 @@ const PLOT_BOTTOM = CHART_HEIGHT - 22;
 const MAX_BAR_WIDTH = 26;
 const FONT_SIZE = 12;
 const CHARACTER_WIDTH = 6.6;
+const MIN_LABEL_GAP = 7;
 
 export interface BarColumn {
   key: string;
@@ -60,7 +61,9 @@ export function BarPlot({
   const columnWidth = Math.max(width - plotLeft, 1) / columns.length;
   const barWidth = Math.min(columnWidth * 0.7, MAX_BAR_WIDTH);
   const labelWidth = estimateWidestText(columns.map(column => column.label));
-  const labelInterval = labelWidth <= columnWidth ? 1 : Math.ceil((labelWidth * 1.6) / columnWidth);
+  const meanLabelWidth = meanBy(columns, column => column.label.length) * CHARACTER_WIDTH;
+  const labelInterval =
+    meanLabelWidth + MIN_LABEL_GAP <= columnWidth ? 1 : Math.ceil((labelWidth * 1.6) / columnWidth);
 
   return (
     <View style={styles.plot} onLayout={event => setWidth(event.nativeEvent.layout.width)}>

@@ -67,7 +67,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: 14,
     borderWidth: 1,
     borderRadius: 999,
-    borderColor: colors.outline,
+    borderColor: colors.fieldOutline,
     backgroundColor: colors.cardBackground,
   },
   selected: {borderColor: colors.primary, backgroundColor: colors.primary},

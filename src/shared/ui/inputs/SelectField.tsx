@@ -45,7 +45,7 @@ export function SelectField({
         <AppText
           variant="input"
           color={value ? 'textPrimary' : 'textSecondary'}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.value}>
           {text}
         </AppText>
@@ -56,5 +56,5 @@ export function SelectField({
 }
 
 const styles = StyleSheet.create({
-  value: {flex: 1},
+  value: {flex: 1, minWidth: 0, paddingVertical: 6},
 });

@@ -20,6 +20,8 @@ export interface TextFieldProps extends FieldFrameProps, Omit<InputProps, 'style
   isCompact?: boolean;
   /** Marks the box when the error is shown elsewhere. */
   isInvalid?: boolean;
+  /** Marks the box for `error`, and leaves its text to the parent. */
+  isErrorHidden?: boolean;
 }
 
 export function TextField({
@@ -34,6 +36,7 @@ export function TextField({
   trailing,
   isCompact,
   isInvalid = Boolean(error),
+  isErrorHidden,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
@@ -44,13 +47,19 @@ export function TextField({
   const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
 
   return (
-    <FieldFrame label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
+    <FieldFrame
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      error={isErrorHidden ? undefined : error}
+      style={style}>
       <View
         style={[
           fieldStyles.box,
           isCompact && fieldStyles.compact,
           isFocused && fieldStyles.focused,
           isInvalid && fieldStyles.invalid,
+          isInvalid && isFocused && fieldStyles.focusedInvalid,
         ]}>
         {Icon && <Icon size={20} color={colors.textSecondary} />}
         {prefix ? <AppText color="textSecondary">{prefix}</AppText> : null}

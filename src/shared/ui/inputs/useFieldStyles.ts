@@ -10,10 +10,11 @@ export const useFieldStyles = createThemedStyles(colors => ({
     paddingHorizontal: 14,
     borderWidth: 1,
     borderRadius: 16,
-    borderColor: colors.outline,
+    borderColor: colors.fieldOutline,
     backgroundColor: colors.cardBackground,
   },
   compact: {minHeight: 44, borderRadius: 14},
   focused: {borderColor: colors.primary, boxShadow: `0 0 0 3px ${colors.focusRing}`},
   invalid: {borderColor: colors.tones.danger.text},
+  focusedInvalid: {boxShadow: `0 0 0 3px ${colors.tones.danger.fill}`},
 }));

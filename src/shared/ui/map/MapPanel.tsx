@@ -7,7 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
-import type {Coordinates, MapCamera, MapMarker, MapPath, MapType} from '@/shared/services/MapView';
+import type {MapCamera, MapMarker, MapPath, MapType} from '@/shared/services/MapView';
 import {useServices} from '@/shared/services/useServices';
 import {createThemedStyles} from '@/shared/theme/useTheme';
 import {MapControls} from './MapControls';
@@ -22,8 +22,6 @@ interface MapPanelProps {
   paths?: MapPath[];
   /** The camera fits the markers and paths when they first appear, and when this key changes. */
   fitKey?: string;
-  /** The camera moves here when it changes. */
-  focusPosition?: Coordinates | null;
   /** Height covered by a sheet. */
   bottomInset?: number;
   onMarkerPress?: (markerId: string) => void;
@@ -37,7 +35,6 @@ export function MapPanel({
   markers,
   paths = NO_PATHS,
   fitKey,
-  focusPosition,
   bottomInset = 0,
   onMarkerPress,
   style,
@@ -49,7 +46,6 @@ export function MapPanel({
   const [isReady, setIsReady] = useState(false);
   const [mapType, setMapType] = useState<MapType>('road');
   const hasContent = markers.length > 0 || paths.length > 0;
-  const {lat: focusLat, lng: focusLng} = focusPosition ?? {};
 
   const fitContent = useEffectEvent(() => {
     const points = [
@@ -64,12 +60,6 @@ export function MapPanel({
       fitContent();
     }
   }, [isReady, hasContent, fitKey]);
-
-  useEffect(() => {
-    if (isReady && focusLat !== undefined && focusLng !== undefined) {
-      camera.current?.centreOn({lat: focusLat, lng: focusLng});
-    }
-  }, [isReady, focusLat, focusLng]);
 
   return (
     <View style={[styles.panel, style]}>

@@ -9,5 +9,5 @@ export const useSheetStyles = createThemedStyles(colors => ({
     backgroundColor: colors.cardBackground,
     boxShadow: colors.floatingShadow,
   },
-  handleIndicator: {width: 44, height: 5, backgroundColor: colors.outline},
+  handleIndicator: {width: 44, height: 5, backgroundColor: colors.fieldOutline},
 }));

@@ -11,13 +11,13 @@ import {DividedRows} from '@/shared/ui/display/DividedRows';
 import {ListRow} from '@/shared/ui/display/ListRow';
 import {DriverRow} from './DriverRow';
 
-interface CrewCardProps {
+interface AssignmentCardProps {
   booking: Booking;
   onAssign: () => void;
 }
 
 /** The booking's driver and route, or the actions that give it one. */
-export function CrewCard({booking, onAssign}: CrewCardProps): ReactElement | null {
+export function AssignmentCard({booking, onAssign}: AssignmentCardProps): ReactElement | null {
   const {t} = useTranslation('bookings');
   const navigation = useAppNavigation();
   const {driver, vehicle, route} = booking;
