@@ -1,5 +1,6 @@
 import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
-import {getToday} from '@/shared/lib/businessTime';
+import {addDays, getToday} from '@/shared/lib/businessTime';
+import {formatDate} from '@/shared/lib/formatDate';
 import {buildBooking, buildBookingPage} from '../../../dev/fake-api/responses/bookings';
 import {fillField, openTab, pressButton, renderApp} from '../../../test/renderApp';
 import {api, socketServer} from '../../../test/testEnvironment';
@@ -39,6 +40,16 @@ it('filters by the pressed status chip', async () => {
   await userEvent.press(await screen.findByRole('radio', {name: 'Pending 1'}));
 
   await expectLastQuery({date: getToday(), status: ['pending']});
+});
+
+it('returns to today from another week', async () => {
+  await openBookings();
+  await pressButton('Pick a date');
+  await fillField('Pick a date picker', addDays(getToday(), 14));
+
+  await pressButton('Back to today');
+
+  expect(await screen.findByRole('radio', {name: formatDate(getToday(), 'long')})).toBeChecked();
 });
 
 it('applies a filter from the sheet', async () => {

@@ -75,6 +75,7 @@ it('retries a failed save with the same id', async () => {
   await pressButton('Save customer');
   await screen.findByText('Something went wrong. Try again.');
   api.setResponse('POST /customers', customer);
+  api.setResponse('PATCH /customers/*', customer);
 
   await pressButton('Save customer');
   await screen.findByText('Customer saved');

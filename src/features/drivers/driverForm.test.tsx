@@ -27,14 +27,22 @@ beforeEach(async () => {
   await openDrawerEntry('Drivers');
 });
 
-it('marks each tab that has an error and opens the first', async () => {
+async function saveEmptyForm() {
   await pressButton('Add driver');
   await selectTab('Payment');
-
   await pressButton('Save driver');
+}
+
+it('marks each tab that has an error', async () => {
+  await saveEmptyForm();
+
+  expect(await screen.findAllByRole('radio', {name: /needs fixing/})).toHaveLength(3);
+});
+
+it('opens the first tab that has an error', async () => {
+  await saveEmptyForm();
 
   expect(await screen.findByRole('radio', {name: 'Personal, needs fixing'})).toBeChecked();
-  expect(screen.getAllByRole('radio', {name: /needs fixing/})).toHaveLength(3);
 });
 
 it.each([

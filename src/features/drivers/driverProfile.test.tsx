@@ -1,6 +1,7 @@
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {getQueryCacheKey} from '@/shared/api/queryPersistence';
+import {buildBooking, buildBookingPage} from '../../../dev/fake-api/responses/bookings';
 import {buildDriver} from '../../../dev/fake-api/responses/company';
 import {openDrawerEntry, pressButton, renderApp} from '../../../test/renderApp';
 import {api, services, socketServer} from '../../../test/testEnvironment';
@@ -20,6 +21,17 @@ it('filters the list by presence', async () => {
 
   expect(screen.getByText('Mia Thompson')).toBeOnTheScreen();
   expect(screen.queryByText("Jack O'Brien")).toBeNull();
+});
+
+it("offers bulk actions on the driver's bookings without a long press", async () => {
+  api.setResponse('GET /bookings', buildBookingPage([buildBooking()]));
+  await openDriverList();
+  await pressButton(/Jack O'Brien/);
+  await pressButton(/^All bookings/);
+
+  await pressButton('Select bookings');
+
+  expect(await screen.findByRole('button', {name: 'Unassign'})).toBeOnTheScreen();
 });
 
 it("opens the dialer with the driver's number", async () => {

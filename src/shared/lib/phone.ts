@@ -4,11 +4,6 @@ export function isValidPhone(text: string): boolean {
   return parsePhoneNumberFromString(text, 'AU')?.isValid() ?? false;
 }
 
-export function isAustralianMobile(text: string): boolean {
-  const phone = parsePhoneNumberFromString(text, 'AU');
-  return phone?.countryCallingCode === '61' && phone.getType() === 'MOBILE';
-}
-
 /** Formats an Australian number as it is dialled, and any other with its country code. */
 export function formatPhone(text: string): string {
   const phone = parsePhoneNumberFromString(text, 'AU');

@@ -44,7 +44,9 @@ export function AssignmentCard({booking, onAssign}: AssignmentCardProps): ReactE
             icon={Route}
             title={t('detail.stopPosition', {stopSeq: route.stopSeq, stopCount: route.stopCount})}
             subtitle={t('detail.viewRoute')}
-            onPress={() => navigation.navigate('RouteEditor', {routeId: route.id})}
+            onPress={() =>
+              navigation.navigate('RouteEditor', {routeId: route.id, bookingId: booking.id})
+            }
           />
         )}
         {!route && !isFinal && (

@@ -15,7 +15,6 @@ export const common = {
     pickDate: 'Pick a date',
     reload: 'Reload',
     retry: 'Retry',
-    save: 'Save',
     search: 'Search',
     share: 'Share',
     showPassword: 'Show password',
