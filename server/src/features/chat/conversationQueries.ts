@@ -14,6 +14,16 @@ import {conversations, messages, participants, unreadCounts} from './tables.ts';
 
 const sortKeySchema = z.tuple([instantInputSchema, idSchema]);
 
+function getCounterpartId(staffId: string): SQL {
+  return sql`coalesce(nullif(${conversations.peerId}, ${staffId}), ${conversations.participantId})`;
+}
+
+/** IS TRUE makes the planner find the matching names once, instead of testing each conversation's. */
+function matchesCounterpartName(staffId: string, text: string): SQL {
+  const matchingIds = sql`select ${participants.id} from ${participants} where ${matchesName(text)}`;
+  return sql`(${getCounterpartId(staffId)} in (${matchingIds})) is true`;
+}
+
 /** Returns conversations as the staff member sees them, most recent first. */
 async function selectConversations(
   {database, clock}: Dependencies,
@@ -21,7 +31,6 @@ async function selectConversations(
   condition: SQL | undefined,
   limit: number,
 ): Promise<Conversation[]> {
-  const counterpartId = sql`coalesce(nullif(${conversations.peerId}, ${staffId}), ${conversations.participantId})`;
   const rows = await database
     .select({
       id: conversations.id,
@@ -41,7 +50,10 @@ async function selectConversations(
     .from(conversations)
     .innerJoin(
       participants,
-      and(eq(participants.id, counterpartId), eq(participants.type, conversations.participantType)),
+      and(
+        eq(participants.id, getCounterpartId(staffId)),
+        eq(participants.type, conversations.participantType),
+      ),
     )
     .leftJoin(vehicles, and(eq(vehicles.driverId, participants.id), vehicles.active))
     .leftJoin(
@@ -87,7 +99,7 @@ export async function listConversations(
   const condition = and(
     isNotNull(conversations.lastMessageAt),
     participantType && eq(conversations.participantType, participantType),
-    q ? matchesName(q) : undefined,
+    q ? matchesCounterpartName(staffId, q) : undefined,
     cursor
       ? sql`(${conversations.lastMessageAt}, ${conversations.id}) < ${decodeCursor(cursor, sortKeySchema)}`
       : undefined,
