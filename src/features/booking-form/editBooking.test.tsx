@@ -36,6 +36,15 @@ it('sends only the notes and price of a delivered booking', async () => {
   });
 });
 
+it('does not validate the hidden fields of a delivered booking', async () => {
+  await openForm('Edit', {status: 'delivered', allowedStatuses: [], contactPhone: 'ext 12'});
+  await fillField('Notes for the driver', 'Left at reception');
+
+  await saveChanges();
+
+  expect(await getSavedBody('PATCH /bookings/*')).toMatchObject({notes: 'Left at reception'});
+});
+
 it.each([
   ['follows the price if it equalled it', 4500, 6500],
   ['stays if it differed from the price', 20_000, 20_000],

@@ -3,6 +3,7 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {useForm, useWatch, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {isFinalStatus} from '@/entities/booking/bookingStatus';
 import {useCustomer} from '@/entities/customer/useCustomer';
 import type {Booking, Customer, Quote} from '@/shared/api/generated/api.schemas';
 import {useDiscardGuard} from '@/shared/forms/useDiscardGuard';
@@ -52,12 +53,13 @@ export function useBookingForm(options: BookingFormOptions): BookingFormModel {
   });
   const steps = useFormSteps(form, options.initialStep);
   const {booking, reloadBooking} = useEditedBooking(form, options.editedBooking);
+  const isFinal = booking !== undefined && isFinalStatus(booking.status);
   const customerQuery = useCustomer(useWatch({control: form.control, name: 'customerId'}));
   const isBusiness = (customerQuery.data ?? booking?.customer)?.isBusiness ?? false;
   const newCustomer = useNewCustomer();
   const quoteQuery = useQuote(form.getValues(), {
     bookingId: booking?.id,
-    isEnabled: steps.step === 'review',
+    isEnabled: steps.step === 'review' && !isFinal,
   });
   const saving = useSaveBooking(booking, quoteQuery.data);
   const {allowLeaving} = useDiscardGuard(form.formState.isDirty || newCustomer.hasChanges);
@@ -93,7 +95,8 @@ export function useBookingForm(options: BookingFormOptions): BookingFormModel {
   }
 
   async function saveBooking(): Promise<void> {
-    if (await steps.validateSteps()) {
+    const isValid = await (isFinal ? form.trigger(['amount', 'notes']) : steps.validateSteps());
+    if (isValid) {
       saving.mutate(form.getValues(), {
         onSuccess: openDetail,
         onError: error => steps.showFieldErrors(error) && saving.reset(),
