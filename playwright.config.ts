@@ -33,6 +33,7 @@ export default defineConfig<TestOptions>({
   projects: [
     {name: 'e2e', testMatch: '*.spec.ts'},
     {name: 'screenshots', testMatch: '*.screens.ts', timeout: 300_000, use: {dataSet: 'demo'}},
+    {name: 'bench', testMatch: '*.bench.ts', timeout: 600_000, use: {actionTimeout: 60_000}},
   ],
   webServer: {
     command: previewUrl ? startHostCommand : `npm run preview:export && ${startHostCommand}`,

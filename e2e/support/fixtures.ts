@@ -5,8 +5,11 @@ import {createApiClient, type ApiClient} from './apiClient';
 import {HOST_URL, requestJson} from './host';
 
 export interface TestOptions {
-  /** `empty` has the demo map's addresses and one administrator. `demo` is the seeded company. */
-  dataSet: 'empty' | 'demo';
+  /**
+   * `empty` has the demo map's addresses and one administrator. `demo` is the seeded company.
+   * `small` and `large` are the benchmark's workloads.
+   */
+  dataSet: 'empty' | 'demo' | 'small' | 'large';
 }
 
 interface Fixtures {

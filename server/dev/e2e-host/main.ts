@@ -7,6 +7,7 @@ import {runCommand, waitForShutdownSignal} from '../../src/cli/runCommand.ts';
 import {createDevAdapters} from '../createDevAdapters.ts';
 import {getDemoAddress} from '../demoMap.ts';
 import {createServerPool} from './serverPool.ts';
+import {DATA_SETS} from './templates.ts';
 
 const PREVIEW_DIRECTORY = fileURLToPath(new URL('../../../dev/dist', import.meta.url));
 
@@ -16,7 +17,7 @@ await runCommand(async () => {
 
   const app = express();
   app.post('/servers', async (request, response) => {
-    response.json(await pool.startServer(z.enum(['empty', 'demo']).parse(request.query.dataSet)));
+    response.json(await pool.startServer(z.enum(DATA_SETS).parse(request.query.dataSet)));
   });
   app.put('/servers/:id/time', (request, response) => {
     pool.setTime(request.params.id, z.coerce.date().parse(request.query.now));

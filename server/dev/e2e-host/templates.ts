@@ -7,6 +7,8 @@ import {seedAddresses} from '../seed/seedAddresses.ts';
 import {seedDemo} from '../seed/seedDemo.ts';
 import {startLocalServer} from '../startLocalServer.ts';
 import {TEST_LOGINS, TEST_PASSWORD} from '../testLogins.ts';
+import {seedWorkload} from './seedWorkload.ts';
+import {WORKLOADS} from './workloads.ts';
 
 /** A new installation: imported addresses and one administrator. */
 async function seedInstallation(dependencies: Dependencies): Promise<void> {
@@ -19,9 +21,16 @@ function seedDemoWeek(dependencies: Dependencies): Promise<void> {
   return seedDemo(dependencies, 6);
 }
 
-const SEED_FUNCTIONS = {empty: seedInstallation, demo: seedDemoWeek};
+export const DATA_SETS = ['empty', 'demo', 'small', 'large'] as const;
 
-export type DataSet = keyof typeof SEED_FUNCTIONS;
+export type DataSet = (typeof DATA_SETS)[number];
+
+const SEED_FUNCTIONS: Record<DataSet, (dependencies: Dependencies) => Promise<void>> = {
+  empty: seedInstallation,
+  demo: seedDemoWeek,
+  small: dependencies => seedWorkload(dependencies, WORKLOADS.small),
+  large: dependencies => seedWorkload(dependencies, WORKLOADS.large),
+};
 
 /** Returns the URL of a new database that holds `dataSet`. */
 export async function createTemplateDatabase(
