@@ -25,19 +25,20 @@ function getSydneyOffsetMs(timestamp: number): number {
 /** An ISO 8601 string or milliseconds since the epoch. */
 export type Instant = string | number;
 
-function toSydneyClock(instant: Instant): Dayjs {
+/** Returns Sydney's date and time in ISO 8601. It runs once per list row, where dayjs's `format` is slow. */
+function toSydneyClock(instant: Instant): string {
   const timestamp = new Date(instant).getTime();
-  return dayjs.utc(timestamp + getSydneyOffsetMs(timestamp));
+  return new Date(timestamp + getSydneyOffsetMs(timestamp)).toISOString();
 }
 
 /** Returns the Sydney date of `instant` as YYYY-MM-DD. */
 export function toBusinessDate(instant: Instant): string {
-  return toSydneyClock(instant).format('YYYY-MM-DD');
+  return toSydneyClock(instant).slice(0, 10);
 }
 
 /** Returns the Sydney time of `instant` as HH:mm. */
 export function toBusinessTime(instant: Instant): string {
-  return toSydneyClock(instant).format('HH:mm');
+  return toSydneyClock(instant).slice(11, 16);
 }
 
 /** Returns the first instant at which Sydney clocks show `time` on `date`, in ISO 8601. */

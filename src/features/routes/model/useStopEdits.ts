@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useLayoutEffect, useMemo, useRef} from 'react';
 import type {RouteStop} from '@/shared/api/generated/api.schemas';
 import {addStop, removeStop, reverseRoute, setStopOrder} from '@/shared/api/generated/routes';
 import {i18n} from '@/shared/i18n/i18n';
@@ -28,7 +28,11 @@ function requestRemovalConfirmation(stop: RouteStop): Promise<boolean> {
   });
 }
 
-function createStopEdits(routeId: string, stops: RouteStop[], applyEdit: ApplyEdit): StopEdits {
+function createStopEdits(
+  routeId: string,
+  getStops: () => RouteStop[],
+  applyEdit: ApplyEdit,
+): StopEdits {
   function reorderStops(stopIds: string[]): Promise<boolean> {
     return applyEdit({
       type: 'reorder',
@@ -38,7 +42,7 @@ function createStopEdits(routeId: string, stops: RouteStop[], applyEdit: ApplyEd
   }
 
   async function moveStop(stop: RouteStop, offset: MoveOffset): Promise<void> {
-    const stopIds = getMovedStopIds(stops, stop.id, offset);
+    const stopIds = getMovedStopIds(getStops(), stop.id, offset);
     if (stopIds && (await reorderStops(stopIds))) {
       showToast(i18n.t('routes:stop.moved', {name: getStopTitle(stop), seq: stop.seq + offset}));
     }
@@ -88,6 +92,14 @@ function createStopEdits(routeId: string, stops: RouteStop[], applyEdit: ApplyEd
   return {reorderStops, moveStop, reverseStops, addOtherEnd, confirmRemoval};
 }
 
+/** The result keeps its identity when `stops` changes, because every memoised row receives it. */
 export function useStopEdits(routeId: string, stops: RouteStop[], applyEdit: ApplyEdit): StopEdits {
-  return useMemo(() => createStopEdits(routeId, stops, applyEdit), [routeId, stops, applyEdit]);
+  const latestStops = useRef(stops);
+  useLayoutEffect(() => {
+    latestStops.current = stops;
+  }, [stops]);
+  return useMemo(
+    () => createStopEdits(routeId, () => latestStops.current, applyEdit),
+    [routeId, applyEdit],
+  );
 }

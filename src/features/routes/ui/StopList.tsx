@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useMemo, type ReactElement} from 'react';
+import {useCallback, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import Sortable, {type SortableGridRenderItem} from 'react-native-sortables';
@@ -6,13 +6,12 @@ import {useRouteSmsStatuses} from '@/entities/sms/useRouteSmsStatuses';
 import type {RouteStop} from '@/shared/api/generated/api.schemas';
 import {useBottomInset} from '@/shared/ui/layout/useBottomInset';
 import {sortStops} from '../model/stopOrder';
+import {useMountedStops} from '../model/useMountedStops';
 import type {RouteEditor} from '../model/useRouteEditor';
 import {LIST_HEADER_ID, type StopScrolling} from '../model/useStopScrolling';
 import {StopListHeader} from './StopListHeader';
 import {StopRow} from './StopRow';
 
-/** The list is not virtualised, so the rows after these are mounted in a background render. */
-const INITIAL_ROW_COUNT = 12;
 const DRAG_ACTIVATION_DELAY_MS = 60;
 
 interface StopListProps {
@@ -27,8 +26,7 @@ export function StopList({editor, scrolling}: StopListProps): ReactElement {
   const focusedStopId = editor.focusedStop?.id;
   const smsByStopId = useRouteSmsStatuses(route.id);
   const paddingBottom = useBottomInset() + 8;
-  const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
-  const mountedStops = useMemo(() => stops.slice(0, rowLimit), [stops, rowLimit]);
+  const mountedStops = useMountedStops(stops);
 
   const renderStop = useCallback<SortableGridRenderItem<RouteStop>>(
     ({item: stop}) => (
