@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {Attention} from '@/shared/api/generated/api.schemas';
 import {getAttention} from '@/shared/api/generated/attention';
@@ -12,6 +13,7 @@ export function useAttention(limit: number): UseQueryResult<Attention> {
     queryKey: ['attention', useToday(), limit],
     queryFn: ({signal}) => getAttention({limit}, {signal}),
     refetchInterval: REFETCH_INTERVAL_MS,
+    subscribed: useIsFocused(),
     meta: {dependsOn: ['bookings', 'routes', 'vehicles'], isPersisted: true},
   });
 }

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useInfiniteQuery, type InfiniteData} from '@tanstack/react-query';
 import {uniqBy} from 'es-toolkit';
 import type {Booking, BookingPage, StatusCounts} from '@/shared/api/generated/api.schemas';
@@ -53,6 +54,7 @@ export function useBookingList(
     enabled: isEnabled,
     placeholderData: (data, previousQuery) =>
       isEnabled && previousQuery?.queryKey[1].date === filters.date ? data : undefined,
+    subscribed: useIsFocused(),
     meta: {
       dependsOn: filters.isUnrouted
         ? ['bookings', 'customers', 'routes']

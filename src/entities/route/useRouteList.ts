@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {
   useInfiniteQuery,
   type InfiniteData,
@@ -20,6 +21,7 @@ export function useRouteList(date: string): UseInfiniteQueryResult<DayRoutes> {
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
     select: mergePages,
+    subscribed: useIsFocused(),
     meta: {dependsOn: ['routes', 'bookings', 'vehicles'], isPersisted: true},
   });
 }

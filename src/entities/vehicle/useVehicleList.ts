@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {Vehicle} from '@/shared/api/generated/api.schemas';
 import {listVehicles} from '@/shared/api/generated/vehicles';
@@ -9,6 +10,7 @@ export function useVehicleList(): UseQueryResult<Vehicle[]> {
   return useQuery({
     queryKey: VEHICLE_LIST_QUERY_KEY,
     queryFn: async ({signal}) => (await listVehicles({signal})).items,
+    subscribed: useIsFocused(),
     meta: {dependsOn: ['vehicles', 'drivers'], isPersisted: true},
   });
 }

@@ -1,4 +1,4 @@
-import {focusManager, MutationCache, QueryClient} from '@tanstack/react-query';
+import {focusManager, MutationCache, QueryClient, type QueryFilters} from '@tanstack/react-query';
 import {hasErrorCode} from './ApiError';
 import {useConnectionStore} from './connectionStore';
 
@@ -28,10 +28,19 @@ declare module '@tanstack/react-query' {
   }
 }
 
-/** Marks the queries that depend on `resources` as stale. They are refetched only in the foreground. */
+export function getResourceFilters(resources: Resource[]): QueryFilters {
+  return {
+    predicate: query => resources.some(resource => query.meta?.dependsOn?.includes(resource)),
+  };
+}
+
+/**
+ * Marks the queries that depend on `resources` as stale. They are refetched only in the foreground,
+ * and those with `subscribed: useIsFocused()` only once their screen is shown.
+ */
 export function invalidateResources(queryClient: QueryClient, resources: Resource[]): void {
   void queryClient.invalidateQueries({
-    predicate: query => resources.some(resource => query.meta?.dependsOn?.includes(resource)),
+    ...getResourceFilters(resources),
     refetchType: focusManager.isFocused() ? 'active' : 'none',
   });
 }

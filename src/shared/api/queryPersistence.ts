@@ -11,6 +11,8 @@ import {getSession} from '../session/sessionStore';
 /** At 3 bytes a character this stays under 2 MB, the largest row that Android can read. */
 export const MAX_CACHE_CHARACTER_COUNT = 650_000;
 const MAX_PAGE_COUNT = 2;
+/** A write serialises every persisted query on the JavaScript thread. */
+const MIN_WRITE_INTERVAL_MS = 5000;
 const MAX_AGE_MS = 7 * 24 * 60 * 60_000;
 
 export function getQueryCacheKey(staffId: string): string {
@@ -64,6 +66,7 @@ export function createPersistOptions(
   const persister = createAsyncStoragePersister({
     key: getQueryCacheKey(staffId),
     serialize: serializeQueryCache,
+    throttleTime: MIN_WRITE_INTERVAL_MS,
     storage: {
       getItem: storage.getItem,
       removeItem: storage.removeItem,

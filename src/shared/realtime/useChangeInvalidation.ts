@@ -1,7 +1,7 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useDebouncedCallback} from 'use-debounce';
-import {invalidateResources, type Resource} from '../api/queryClient';
+import {getResourceFilters, invalidateResources, type Resource} from '../api/queryClient';
 import {useServerEvent} from './useServerEvent';
 
 const DEBOUNCE_MS = 250;
@@ -11,9 +11,15 @@ const MAX_DELAY_MS = 2000;
 export function useChangeInvalidation(): void {
   const queryClient = useQueryClient();
   const [changedResources] = useState(() => new Set<Resource>());
-  const scheduleInvalidation = useDebouncedCallback(
+  const scheduleInvalidation: () => void = useDebouncedCallback(
     () => {
-      invalidateResources(queryClient, [...changedResources]);
+      const resources = [...changedResources];
+      // An invalidation cancels a running fetch, so under frequent events a slow one would never finish.
+      if (queryClient.isFetching(getResourceFilters(resources)) > 0) {
+        scheduleInvalidation();
+        return;
+      }
+      invalidateResources(queryClient, resources);
       changedResources.clear();
     },
     DEBOUNCE_MS,

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -41,6 +42,7 @@ export function useConversationList({
     getNextPageParam: page => page.nextCursor,
     select: flattenPages,
     placeholderData: q ? keepPreviousData : undefined,
+    subscribed: useIsFocused(),
     meta: {dependsOn: ['conversations', 'drivers', 'customers', 'staff'], isPersisted: !q},
   });
 }

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {DispatchSummary} from '@/shared/api/generated/api.schemas';
 import {getDispatchSummary} from '@/shared/api/generated/dispatch';
@@ -6,6 +7,7 @@ export function useDispatchSummary(date: string): UseQueryResult<DispatchSummary
   return useQuery({
     queryKey: ['dispatchSummary', date],
     queryFn: ({signal}) => getDispatchSummary({date}, {signal}),
+    subscribed: useIsFocused(),
     meta: {dependsOn: ['bookings', 'drivers', 'vehicles'], isPersisted: true},
   });
 }
