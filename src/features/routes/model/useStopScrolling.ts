@@ -29,6 +29,10 @@ export function useStopScrolling(
   const pendingStopId = useRef(initialStopId);
 
   function scrollToStop(stopId: string): void {
+    if (!rowHeights.has(stopId)) {
+      pendingStopId.current = stopId;
+      return;
+    }
     const rowIds = [LIST_HEADER_ID, ...stops.map(stop => stop.id)];
     const precedingIds = takeWhile(rowIds, id => id !== stopId);
     const y = sumBy(precedingIds, id => rowHeights.get(id) ?? 0);
@@ -37,7 +41,7 @@ export function useStopScrolling(
   }
 
   const scrollToPendingStop = useDebouncedCallback(() => {
-    if (pendingStopId.current && rowHeights.has(pendingStopId.current)) {
+    if (pendingStopId.current) {
       scrollToStop(pendingStopId.current);
     }
   }, LAYOUT_DEBOUNCE_MS);
