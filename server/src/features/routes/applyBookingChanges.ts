@@ -26,9 +26,11 @@ function refreshStop(stop: PlannedStop, stops: PlannedStop[]): PlannedStop {
   if (!booking) {
     return stop;
   }
-  const hasPrimaryStop = stops.some(other => other.booking === booking && isPrimaryStop(other));
-  if (hasPrimaryStop && !isPrimaryStop(stop)) {
-    return {...stop, address: booking[`${stop.kind}Address`]};
+  const primaryStop = stops.find(other => other.booking === booking && isPrimaryStop(other));
+  if (primaryStop && primaryStop !== stop) {
+    // A primary stop lacks a window only when a change of kind has left it on the other stop.
+    const window = primaryStop.windowStart === null ? {windowStart: null, windowEnd: null} : {};
+    return {...stop, ...window, address: booking[`${stop.kind}Address`]};
   }
   return {...stop, ...createBookingStop(booking, getPrimaryStopKind(booking)), id: stop.id};
 }

@@ -7,6 +7,7 @@ import {
   fetchRoute,
   getStopDistances,
   insertDeliveries,
+  insertPointToPointDelivery,
 } from '../../../test/routeRequests.ts';
 import {server, setUpTestServer} from '../../../test/testServer.ts';
 import type {BookingRow} from '../bookings/tables.ts';
@@ -124,6 +125,20 @@ it.each([
   await editBooking(middleBooking, changes);
 
   expect(await fetchRoute(route)).toMatchObject(expectedRoute);
+});
+
+it('moves the window to the pickup when a delivery with two stops becomes a collection', async () => {
+  const booking = await insertPointToPointDelivery(2, 5);
+  const route = await insertTestRoute([booking], {
+    stops: [
+      {bookingId: booking.id, kind: 'pickup'},
+      {bookingId: booking.id, kind: 'dropoff'},
+    ],
+  });
+
+  await editBooking(booking, {kind: 'collection'});
+
+  expect((await fetchRoute(route)).stops).toMatchObject([{windowStart: '10:00'}, {windowStart: null}]);
 });
 
 it('delays the later stops when a parcel becomes a removal', async () => {
