@@ -1,7 +1,6 @@
 import querystring from 'node:querystring';
 import {pickBy} from 'es-toolkit';
 import {beforeEach, expect, it} from 'vitest';
-import type {z} from 'zod';
 import {weatherStandIn} from '../../dev/stand-ins/weatherStandIn.ts';
 import {features} from '../../src/features/index.ts';
 import type {Operation} from '../../src/http/operation.ts';
@@ -59,7 +58,7 @@ function fuzzOperation(operation: Operation) {
   return fuzzTarget({
     path,
     caller: getCaller(operation),
-    schemas: schemas as Record<string, z.ZodType>,
+    schemas,
     isReadOnly: method === 'get',
     toReceivedInput: input => ({
       params: querystring.parse(toSearchParams(input.params).toString()),

@@ -138,7 +138,10 @@ it('moves the window to the pickup when a delivery with two stops becomes a coll
 
   await editBooking(booking, {kind: 'collection'});
 
-  expect((await fetchRoute(route)).stops).toMatchObject([{windowStart: '10:00'}, {windowStart: null}]);
+  expect((await fetchRoute(route)).stops).toMatchObject([
+    {windowStart: '10:00'},
+    {windowStart: null},
+  ]);
 });
 
 it('delays the later stops when a parcel becomes a removal', async () => {
