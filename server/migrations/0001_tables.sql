@@ -442,6 +442,7 @@ CREATE INDEX "conversations_recency_index" ON "conversations" USING btree ("last
 CREATE INDEX "conversations_type_index" ON "conversations" USING btree ("participant_type","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "messages_unread_index" ON "messages" USING btree ("conversation_id") WHERE "messages"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "messages_attachment_index" ON "messages" USING btree ("attachment_id") WHERE "messages"."attachment_id" is not null;--> statement-breakpoint
+CREATE INDEX "unread_counts_totals_index" ON "unread_counts" USING btree ("staff_id","participant_type","message_count");--> statement-breakpoint
 CREATE INDEX "customers_name_order_index" ON "customers" USING btree (normalize_search_text("name"),"id");--> statement-breakpoint
 CREATE INDEX "customers_rate_card_index" ON "customers" USING btree ("rate_card_id");--> statement-breakpoint
 CREATE INDEX "customers_name_search_index" ON "customers" USING gin (normalize_search_text("name") gin_trgm_ops);--> statement-breakpoint

@@ -101,5 +101,12 @@ export const unreadCounts = pgTable(
     participantType: participantType().notNull(),
     messageCount: integer().notNull(),
   },
-  table => [primaryKey({columns: [table.staffId, table.conversationId]})],
+  table => [
+    primaryKey({columns: [table.staffId, table.conversationId]}),
+    index('unread_counts_totals_index').on(
+      table.staffId,
+      table.participantType,
+      table.messageCount,
+    ),
+  ],
 );
