@@ -52,7 +52,9 @@ export function RouteCard({route, isDriverOnline, onPress}: RouteCardProps): Rea
           label={t('card.stopsDone')}
         />
         <Metric value={formatDistance(route.distanceKm)} label={t('card.distance')} />
-        <Metric value={formatCompactMoney(route.totalAmount)} label={t('card.total')} />
+        <View style={styles.total}>
+          <Metric value={formatCompactMoney(route.totalAmount)} label={t('card.total')} />
+        </View>
       </View>
     </Card>
   );
@@ -63,4 +65,5 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 12},
   crew: {flex: 1},
   metrics: {flexDirection: 'row', gap: 8},
+  total: {flex: 1.25, flexDirection: 'row'},
 });

@@ -29,7 +29,7 @@ export function SendSmsSheet({
   onSent,
 }: SendSmsSheetProps): ReactElement {
   const {t} = useTranslation('sms');
-  const {form, error, isSending, clearError, submit} = useSmsForm(route.id, stopIds, () => {
+  const {form, error, isSending, clearError, submit} = useSmsForm(route, stopIds, () => {
     onClose();
     onSent();
   });

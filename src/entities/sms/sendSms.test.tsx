@@ -1,5 +1,5 @@
 import {screen, userEvent} from '@testing-library/react-native';
-import {buildRoute, buildRouteList} from '../../../dev/fake-api/responses/routes';
+import {buildRoute, buildRouteList, buildRouteStop} from '../../../dev/fake-api/responses/routes';
 import {buildSmsLog, buildSmsMessage} from '../../../dev/fake-api/responses/sms';
 import {fillField, openTab, pressButton, renderApp} from '../../../test/renderApp';
 import {api, socketServer} from '../../../test/testEnvironment';
@@ -15,6 +15,32 @@ async function openSmsSheet() {
   await pressButton(/^1 /);
   await pressButton('Send SMS');
 }
+
+async function delayFirstStop() {
+  api.setResponse(
+    'GET /routes/*',
+    buildRoute({stops: [buildRouteStop(1, 'Linh Nguyen', {lateMinutes: 18})]}),
+  );
+  await socketServer.sendEvent({type: 'route.changed', ids: ['route-1']});
+  await screen.findAllByText('18 min late', {includeHiddenElements: true});
+}
+
+it('starts from the Running late template for a late stop', async () => {
+  await delayFirstStop();
+
+  await openSmsSheet();
+
+  expect(await screen.findByRole('radio', {name: 'Running late'})).toBeChecked();
+});
+
+it('keeps own text when the stop becomes late', async () => {
+  await openSmsSheet();
+  await fillField('Message', 'See you soon');
+
+  await delayFirstStop();
+
+  expect(screen.getByDisplayValue('See you soon')).toBeOnTheScreen();
+});
 
 it('previews the message with its segment count', async () => {
   await openSmsSheet();

@@ -1,9 +1,9 @@
 import {yupResolver} from '@hookform/resolvers/yup';
 import {useMutation, useQueryClient} from '@tanstack/react-query';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useForm, type UseFormReturn} from 'react-hook-form';
 import {object} from 'yup';
-import type {SmsDraft, SmsResult} from '@/shared/api/generated/api.schemas';
+import type {Route, RouteStop, SmsDraft, SmsResult} from '@/shared/api/generated/api.schemas';
 import {sendRouteSms} from '@/shared/api/generated/sms';
 import {createTextRule, requireValue} from '@/shared/forms/fieldRules';
 import {i18n} from '@/shared/i18n/i18n';
@@ -38,15 +38,32 @@ function showResultToast(results: SmsResult[]): void {
   );
 }
 
+function getDefaultBody(stops: RouteStop[]): string {
+  const areAllLate =
+    stops.length > 0 && stops.every(stop => !stop.isFinished && stop.lateMinutes > 0);
+  return i18n.t(`sms:templates.${areAllLate ? 'runningLate' : 'onTheWay'}.body`);
+}
+
 /** The body is kept until it is sent, so dismissing the sheet loses no text. */
-export function useSmsForm(routeId: string, stopIds: string[], onSent: () => void): SmsForm {
+export function useSmsForm(
+  {id: routeId, stops}: Route,
+  stopIds: string[],
+  onSent: () => void,
+): SmsForm {
   const {createId} = useServices();
   const queryClient = useQueryClient();
   const [batchIdsByDraft] = useState(() => new Map<string, string>());
+  const defaultBody = getDefaultBody(stops.filter(stop => stopIds.includes(stop.id)));
   const form = useForm<{body: string}>({
-    defaultValues: {body: i18n.t('sms:templates.onTheWay.body')},
+    defaultValues: {body: defaultBody},
     resolver: yupResolver(smsFormSchema),
   });
+
+  // Another selection replaces the default body, but not one that the user chose or wrote.
+  useEffect(() => {
+    const isEdited = form.getValues('body') !== form.formState.defaultValues?.body;
+    form.reset({body: defaultBody}, {keepValues: isEdited});
+  }, [defaultBody, form]);
 
   /** A draft keeps its id until it succeeds, so a retry after a lost response texts nobody twice. */
   function getBatchId(draft: SmsDraft): string {

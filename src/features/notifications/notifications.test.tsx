@@ -150,13 +150,21 @@ it('opens the booking of a tapped update', async () => {
   await waitFor(() => expect(api.getRequests('GET /bookings/booking-7')).not.toEqual([]));
 });
 
-it('unregisters and stays silent once switched off', async () => {
+it('shows no notification once switched off', async () => {
+  await renderRegisteredApp();
+  await pressSwitch();
+
+  await receiveMessage();
+
+  expect(services.pushGateway.notifications).toEqual([]);
+});
+
+it('unregisters once switched off', async () => {
   await renderRegisteredApp();
 
   await pressSwitch();
-  await receiveMessage();
 
-  expect(services.pushGateway).toMatchObject({registeredToken: null, notifications: []});
+  expect(services.pushGateway.registeredToken).toBeNull();
   expect(api.getRequests('DELETE /device-tokens/*')).toHaveLength(1);
 });
 

@@ -51,7 +51,7 @@ export function ProblemCard({
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {subtitle}
           </AppText>
-          <AppText variant="caption" weight="medium">
+          <AppText variant="caption" weight="medium" numberOfLines={2}>
             {joinParts(detail, driver?.name)}
           </AppText>
         </View>

@@ -7,18 +7,19 @@ import type {RouteStop} from '@/shared/api/generated/api.schemas';
 
 /** The row id of the content above the first stop. */
 export const LIST_HEADER_ID = 'header';
-const LAYOUT_DEBOUNCE_MS = 150;
+const LAYOUT_DEBOUNCE_MS = 30;
 
 export interface StopScrolling {
   scrollViewRef: AnimatedRef<Animated.ScrollView>;
   setRowHeight: (rowId: string, height: number) => void;
   scrollToStop: (stopId: string) => void;
+  /** Scrolls to the initial stop again, since the rows, list and panel get their sizes in any order. */
+  restoreAnchor: () => void;
+  /** Leaves the scroll position to the user. */
+  clearAnchor: () => void;
 }
 
-/**
- * Sums row heights, because the sortable list positions its rows with transforms that layout events omit.
- * Scrolls to `initialStopId` once its row has been laid out.
- */
+/** Sums row heights, because the sortable list positions its rows with transforms that layout events omit. */
 export function useStopScrolling(
   stops: RouteStop[],
   initialStopId: string | undefined,
@@ -26,33 +27,37 @@ export function useStopScrolling(
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const isMotionReduced = useReducedMotion();
   const [rowHeights] = useState(() => new Map<string, number>());
-  const pendingStopId = useRef(initialStopId);
+  const anchorStopId = useRef(initialStopId);
 
-  function scrollToStop(stopId: string): void {
-    if (!rowHeights.has(stopId)) {
-      pendingStopId.current = stopId;
-      return;
-    }
+  function getStopOffset(stopId: string): number {
     const rowIds = [LIST_HEADER_ID, ...stops.map(stop => stop.id)];
     const precedingIds = takeWhile(rowIds, id => id !== stopId);
-    const y = sumBy(precedingIds, id => rowHeights.get(id) ?? 0);
-    pendingStopId.current = undefined;
-    scrollViewRef.current?.scrollTo({y, animated: !isMotionReduced});
+    return sumBy(precedingIds, id => rowHeights.get(id) ?? 0);
   }
 
-  const scrollToPendingStop = useDebouncedCallback(() => {
-    if (pendingStopId.current) {
-      scrollToStop(pendingStopId.current);
+  function clearAnchor(): void {
+    anchorStopId.current = undefined;
+  }
+
+  function scrollToStop(stopId: string): void {
+    // A row that is not mounted yet becomes the anchor, so the list scrolls to it after its layout.
+    anchorStopId.current = rowHeights.has(stopId) ? undefined : stopId;
+    scrollViewRef.current?.scrollTo({y: getStopOffset(stopId), animated: !isMotionReduced});
+  }
+
+  const restoreAnchor = useDebouncedCallback(() => {
+    if (anchorStopId.current) {
+      scrollViewRef.current?.scrollTo({y: getStopOffset(anchorStopId.current), animated: false});
     }
   }, LAYOUT_DEBOUNCE_MS);
 
   const setRowHeight = useCallback(
     (rowId: string, height: number) => {
       rowHeights.set(rowId, height);
-      scrollToPendingStop();
+      restoreAnchor();
     },
-    [rowHeights, scrollToPendingStop],
+    [rowHeights, restoreAnchor],
   );
 
-  return {scrollViewRef, setRowHeight, scrollToStop};
+  return {scrollViewRef, setRowHeight, scrollToStop, restoreAnchor, clearAnchor};
 }

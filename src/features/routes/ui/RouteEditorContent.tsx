@@ -25,6 +25,12 @@ export function RouteEditorContent({editor}: {editor: RouteEditor}): ReactElemen
     scrolling.scrollToStop(stopId);
   }
 
+  /** Returns false, so that the touched control still becomes the responder. */
+  function handleTouchStart(): boolean {
+    scrolling.clearAnchor();
+    return false;
+  }
+
   if (stops.length === 0) {
     return (
       <EmptyState
@@ -41,7 +47,10 @@ export function RouteEditorContent({editor}: {editor: RouteEditor}): ReactElemen
     );
   }
   return (
-    <View style={styles.content} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+    <View
+      style={styles.content}
+      onStartShouldSetResponderCapture={handleTouchStart}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}>
       <RouteMap
         route={route}
         stops={stops}

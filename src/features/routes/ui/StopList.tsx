@@ -47,6 +47,8 @@ export function StopList({editor, scrolling}: StopListProps): ReactElement {
   return (
     <Animated.ScrollView
       ref={scrollViewRef}
+      onLayout={scrolling.restoreAnchor}
+      onContentSizeChange={scrolling.restoreAnchor}
       style={styles.list}
       contentContainerStyle={{paddingBottom}}>
       <View onLayout={event => setRowHeight(LIST_HEADER_ID, event.nativeEvent.layout.height)}>
