@@ -44,8 +44,6 @@ export function LeafletMapView({
 
   useImperativeHandle(ref, () => ({
     zoomBy: levelCount => map?.setZoom(map.getZoom() + levelCount),
-    centreOn: position =>
-      map?.panTo(map.unproject(map.project(position).add([0, bottomInset / 2]))),
     fitTo(points, {top, right, bottom, left}) {
       map?.invalidateSize().fitBounds(leaflet.latLngBounds(points), {
         paddingTopLeft: [left, top],

@@ -53,8 +53,6 @@ export function GoogleMapView({
         // getCamera rejects if the screen closes first.
         .catch(noop);
     },
-    centreOn: position =>
-      map.current?.animateCamera({center: toLatLng(position)}, CAMERA_ANIMATION),
     fitTo: (points, edgePadding) =>
       map.current?.fitToCoordinates(getFitCorners(points), {edgePadding, animated: false}),
   }));

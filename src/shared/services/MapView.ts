@@ -34,7 +34,6 @@ export interface MapPadding {
 
 export interface MapCamera {
   zoomBy(levelCount: number): void;
-  centreOn(position: Coordinates): void;
   fitTo(points: Coordinates[], padding: MapPadding): void;
 }
 
