@@ -23,6 +23,6 @@ test('acceptance check 8: an SMS to a stop is logged as sent and shown on the ti
   const smsLogs = await api.get<SmsLogList>(`/routes/${route.id}/sms`);
   expect(smsLogs.items).toMatchObject([{to: '+61400000000', status: 'sent'}]);
   await openStopMenu(page, 1);
-  await pressButton(page, 'Open booking');
+  await pressButton(page, /^Open booking/);
   await expect(getVisibleText(page, 'SMS sent to customer')).toBeVisible();
 });
