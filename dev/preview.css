@@ -36,6 +36,7 @@ textarea {
   }
 }
 
+/* The app keeps the window's full height, which its sheets are sized from. */
 @media (min-width: 600px) {
   body {
     display: flex;
@@ -46,8 +47,6 @@ textarea {
   #root {
     flex: none !important;
     width: 390px;
-    height: min(844px, 100vh - 32px) !important;
-    border-radius: 28px;
     box-shadow: 0 24px 64px rgb(10 61 74 / 30%);
   }
 }

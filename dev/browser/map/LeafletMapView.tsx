@@ -1,4 +1,4 @@
-import 'leaflet/dist/leaflet.css';
+import './map.css';
 import * as leaflet from 'leaflet';
 import {
   useEffect,

@@ -4,6 +4,7 @@ import type {BookingRow} from '../../src/features/bookings/tables.ts';
 import {toMinuteOfDay} from '../../src/lib/businessTime.ts';
 import {getDistanceMetres, type Coordinates} from '../../src/lib/geo.ts';
 
+const MIN_STOP_COUNT = 7;
 const MINUTES_BETWEEN_STOPS = 45;
 const LAST_WINDOW_START_MINUTE = 22 * 60;
 const LAST_MINUTE_OF_DAY = 24 * 60 - 1;
@@ -71,7 +72,7 @@ export function planRuns(
   }
   const sectors = chunk(
     sortBy(dayBookings, [getBearing]),
-    Math.ceil(dayBookings.length / crews.length),
+    Math.max(Math.ceil(dayBookings.length / crews.length), MIN_STOP_COUNT),
   );
 
   return zip(sectors, crews.slice(0, sectors.length)).map(([sector, crew], index) => {

@@ -14,7 +14,7 @@ import {
 } from '../../src/lib/businessTime.ts';
 import {DEMO_ADDRESSES} from '../demoAddresses.ts';
 import {getDemoAddress} from '../demoMap.ts';
-import {planRuns, postponeWindows, type Run} from './planRuns.ts';
+import {planRuns, postponeWindows, type Crew, type Run} from './planRuns.ts';
 import {ON_CALL_REGOS} from './seedCompany.ts';
 import {updateBookingRows} from './updateBookingRows.ts';
 
@@ -27,6 +27,12 @@ const PENDING_COUNT_TODAY = 12;
 function getStartMinuteToday(now: Date): number {
   const startMinute = toMinuteOfDay(toBusinessTime(now)) - ELAPSED_MINUTES_TODAY;
   return clamp(Math.floor(startMinute / 30) * 30, 0, 19 * 60);
+}
+
+/** A quiet day leaves the last crews at home, so they take turns. */
+function rotateCrews(crews: Crew[], date: string): Crew[] {
+  const offset = Number(date.slice(-2)) % crews.length;
+  return [...crews.slice(offset), ...crews.slice(0, offset)];
 }
 
 /** Assigns the pending bookings among `bookingIds` to drivers, and returns their runs. */
@@ -77,7 +83,7 @@ export async function seedRuns(
         depot,
         getStartMinuteToday(clock.now()),
       )
-    : planRuns(pendingBookings, crews, depot, USUAL_START_MINUTE);
+    : planRuns(pendingBookings, rotateCrews(crews, date), depot, USUAL_START_MINUTE);
 
   const assignedAt = toInstant(addDays(date, -1), '16:20');
   const assignments = runs.flatMap(run => run.bookings.map(booking => ({booking, ...run})));
