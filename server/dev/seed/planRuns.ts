@@ -6,7 +6,7 @@ import {getDistanceMetres, type Coordinates} from '../../src/lib/geo.ts';
 
 const MIN_STOP_COUNT = 7;
 const MINUTES_BETWEEN_STOPS = 45;
-const LAST_WINDOW_START_MINUTE = 22 * 60;
+const LAST_WINDOW_START_MINUTE = 23 * 60;
 const LAST_MINUTE_OF_DAY = 24 * 60 - 1;
 
 export interface Crew {

@@ -61,6 +61,9 @@ export async function seedDays(
         await seedRoutes(dependencies, date, runs);
       }
       await database.update(seededDays).set({hasRuns: true}).where(eq(seededDays.date, date));
+    } else if (date < today) {
+      // These bookings were left pending while that date was today.
+      await seedRuns(dependencies, date, bookingIds);
     }
     await seedOutcomes(dependencies, date, bookingIds);
   }

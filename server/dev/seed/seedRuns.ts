@@ -26,7 +26,7 @@ const PENDING_COUNT_TODAY = 12;
 /** Today's runs start a few hours before `now`, so that the demo shows a working day at any hour. */
 function getStartMinuteToday(now: Date): number {
   const startMinute = toMinuteOfDay(toBusinessTime(now)) - ELAPSED_MINUTES_TODAY;
-  return clamp(Math.floor(startMinute / 30) * 30, 0, 19 * 60);
+  return clamp(Math.floor(startMinute / 30) * 30, 0, 20 * 60);
 }
 
 /** A quiet day leaves the last crews at home, so they take turns. */

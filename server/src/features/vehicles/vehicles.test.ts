@@ -13,16 +13,14 @@ const schedule = {days: [1, 2, 3, 4, 5], start: '07:00', end: '17:00'};
 setUpTestServer();
 
 function createVehicle(overrides = {}) {
-  return server.adminApi
-    .post('/vehicles')
-    .send({
-      rego: 'CX81LM',
-      capacityM3: 18,
-      maxWeightKg: 1500,
-      maxStops: 20,
-      schedule,
-      ...overrides,
-    });
+  return server.adminApi.post('/vehicles').send({
+    rego: 'CX81LM',
+    capacityM3: 18,
+    maxWeightKg: 1500,
+    maxStops: 20,
+    schedule,
+    ...overrides,
+  });
 }
 
 async function getBody(path: string) {
