@@ -6,7 +6,8 @@ import {getDispatchSummary} from '@/shared/api/generated/dispatch';
 export function useDispatchSummary(date: string): UseQueryResult<DispatchSummary> {
   return useQuery({
     queryKey: ['dispatchSummary', date],
-    queryFn: ({signal}) => getDispatchSummary({date}, {signal}),
+    // Without an abort signal, the summary reaches the offline cache even if the user leaves the tab first.
+    queryFn: () => getDispatchSummary({date}),
     subscribed: useIsFocused(),
     meta: {dependsOn: ['bookings', 'drivers', 'vehicles'], isPersisted: true},
   });
