@@ -5,6 +5,8 @@ import type {Logger} from '../logger.ts';
 
 const CASING = 'snake_case';
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** A new connection starts with empty caches, which slows its first queries. */
+const IDLE_CONNECTION_TIMEOUT_MS = 10 * 60_000;
 /** Bounds how long a frozen or unreachable process keeps its locks. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
@@ -32,6 +34,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     // JIT compilation takes longer than any of these queries.
     // The default random_page_cost models a hard disk, and makes the planner scan whole tables.

@@ -1,6 +1,13 @@
+import {LRUCache} from 'lru-cache';
 import {DateTime} from 'luxon';
 
 export const BUSINESS_TIME_ZONE = 'Australia/Sydney';
+
+/** Luxon asks Intl for each offset, which is too slow for every window of a day's stops. */
+const epochMsByLocalTime = new LRUCache<string, number>({
+  max: 10_000,
+  memoMethod: localTime => DateTime.fromISO(localTime, {zone: BUSINESS_TIME_ZONE}).toMillis(),
+});
 
 /** Formats `instant` in Sydney time with Luxon's `format` tokens. */
 export function formatBusinessInstant(instant: Date, format: string): string {
@@ -21,7 +28,7 @@ export function toBusinessTime(instant: Date): string {
 
 /** Returns the instant at which Sydney clocks show `time` (HH:mm) on `date`. */
 export function toInstant(date: string, time: string): Date {
-  return DateTime.fromISO(`${date}T${time}`, {zone: BUSINESS_TIME_ZONE}).toJSDate();
+  return new Date(epochMsByLocalTime.memo(`${date}T${time}`));
 }
 
 export function addDays(date: string, dayCount: number): string {

@@ -1,6 +1,7 @@
-import {eq, inArray} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import type {PgUpdateSetSource} from 'drizzle-orm/pg-core';
 import type {Transaction} from '../../db/database.ts';
+import {isAnyOf} from '../../db/isAnyOf.ts';
 import {drivers} from '../drivers/tables.ts';
 import type {ChangeResult, SkipReason} from './bulkSchemas.ts';
 import {
@@ -45,7 +46,7 @@ export async function partitionBookings(
     })
     .from(bookings)
     .leftJoin(drivers, eq(drivers.id, bookings.driverId))
-    .where(inArray(bookings.id, bookingIds))
+    .where(isAnyOf(bookings.id, bookingIds))
     // The web portal writes to these rows without taking the assignment lock.
     .for('no key update', {of: bookings});
   const rowsById = new Map(rows.map(row => [row.id, row]));
@@ -71,7 +72,7 @@ export async function updateEligibleBookings(
   {values, buildEvent}: BookingUpdate,
 ): Promise<ChangeResult> {
   const updatedIds = eligible.map(booking => booking.id);
-  await transaction.update(bookings).set(values).where(inArray(bookings.id, updatedIds));
+  await transaction.update(bookings).set(values).where(isAnyOf(bookings.id, updatedIds));
   await insertBookingEvents(
     transaction,
     context,

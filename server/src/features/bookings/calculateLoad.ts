@@ -1,4 +1,4 @@
-import {groupBy, round, sumBy} from 'es-toolkit';
+import {round, sumBy} from 'es-toolkit';
 import type {CapacityLimit, DriverLoad, VehicleLimits} from './capacitySchemas.ts';
 
 /** Sums are rounded so that floating-point error cannot put an exact fit over the limit. */
@@ -23,14 +23,18 @@ type Measure = 'volumeM3' | 'weightKg';
 
 /** Cargo without a pickup stop is aboard from the start, and without a drop-off stop until the end. */
 function calculateRoutePeak(routeCargo: Cargo[], measure: Measure): number {
-  const changes = routeCargo.flatMap(cargo => [
-    {seq: cargo.pickupSeq ?? 0, amount: cargo[measure]},
-    {seq: cargo.dropoffSeq ?? Number.MAX_SAFE_INTEGER, amount: -cargo[measure]},
-  ]);
+  const changesBySeq: (number | undefined)[] = [];
+  for (const {pickupSeq, dropoffSeq, [measure]: amount} of routeCargo) {
+    const loadingSeq = pickupSeq ?? 0;
+    changesBySeq[loadingSeq] = (changesBySeq[loadingSeq] ?? 0) + amount;
+    if (dropoffSeq !== null) {
+      changesBySeq[dropoffSeq] = (changesBySeq[dropoffSeq] ?? 0) - amount;
+    }
+  }
   let current = 0;
   let peak = 0;
-  for (const {amount} of changes.sort((a, b) => a.seq - b.seq)) {
-    current += amount;
+  for (const change of changesBySeq) {
+    current += change ?? 0;
     peak = Math.max(peak, current);
   }
   return peak;
@@ -41,12 +45,15 @@ function calculateRoutePeak(routeCargo: Cargo[], measure: Measure): number {
  * of them has no stop order, so it counts as one stop and as aboard all day.
  */
 export function calculateLoad(dayCargo: Cargo[], routes: RouteSize[]): Load {
-  const {unrouted = [], ...cargoByRoute} = groupBy(
-    dayCargo,
-    cargo => routes.find(route => route.id === cargo.routeId)?.id ?? 'unrouted',
-  );
+  const cargoByRouteId = new Map<string | null, Cargo[]>(routes.map(route => [route.id, []]));
+  const unrouted: Cargo[] = [];
+  for (const cargo of dayCargo) {
+    (cargoByRouteId.get(cargo.routeId) ?? unrouted).push(cargo);
+  }
   const calculatePeak = (measure: Measure): number => {
-    const routePeaks = Object.values(cargoByRoute).map(cargo => calculateRoutePeak(cargo, measure));
+    const routePeaks = [...cargoByRouteId.values()].map(cargo =>
+      calculateRoutePeak(cargo, measure),
+    );
     const unroutedTotal = sumBy(unrouted, cargo => cargo[measure]);
     return round(Math.max(0, ...routePeaks) + unroutedTotal, LOAD_PRECISION);
   };

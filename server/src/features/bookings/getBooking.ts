@@ -1,5 +1,6 @@
-import {desc, eq, getTableColumns, inArray, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import {desc, eq, getTableColumns, sql} from 'drizzle-orm';
 import type {Queryable} from '../../db/database.ts';
+import {memoizeByDatabase} from '../../db/memoizeByDatabase.ts';
 import {requireRecord} from '../../http/commonErrors.ts';
 import {customers} from '../customers/tables.ts';
 import {drivers} from '../drivers/tables.ts';
@@ -10,12 +11,8 @@ import {ALLOWED_STATUSES} from './statusTransitions.ts';
 import {bookings} from './tables.ts';
 import {bookingTimeliness} from './timeliness.ts';
 
-/** Returns the bookings with `bookingIds`, which is a list or a subquery, and their related records. */
-export async function getBookings(
-  database: Queryable,
-  bookingIds: string[] | SQLWrapper,
-  order: SQL[] = [],
-): Promise<Booking[]> {
+/** Prepared, because building and planning this statement takes longer than running it. */
+const getBookingStatement = memoizeByDatabase((database: Queryable) => {
   const isPrimaryStop = sql`(${routeStops.kind} = 'dropoff') = (${bookings.kind} = 'delivery')`;
   const stop = database
     .select()
@@ -25,7 +22,7 @@ export async function getBookings(
     .limit(1)
     .as('stop');
 
-  const rows = await database
+  return database
     .select({
       ...getTableColumns(bookings),
       timeliness: bookingTimeliness,
@@ -40,9 +37,14 @@ export async function getBookings(
     .leftJoin(drivers, eq(drivers.id, bookings.driverId))
     .leftJoin(vehicles, eq(vehicles.id, bookings.vehicleId))
     .leftJoinLateral(stop, sql`true`)
-    .where(inArray(bookings.id, bookingIds))
-    .orderBy(...order);
+    .where(sql`${bookings.id} = any(${sql.placeholder('bookingIds')})`)
+    .orderBy(sql`array_position(${sql.placeholder('bookingIds')}, ${bookings.id})`)
+    .prepare('get_bookings');
+});
 
+/** Returns the bookings with their related records, in the order of `bookingIds`. */
+export async function getBookings(database: Queryable, bookingIds: string[]): Promise<Booking[]> {
+  const rows = await getBookingStatement(database).execute({bookingIds});
   return rows.map(({route, stopCount, ...row}) => ({
     ...row,
     route: route && {...route, stopCount},

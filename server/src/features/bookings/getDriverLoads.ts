@@ -2,6 +2,7 @@ import {and, count, eq, inArray, isNotNull, or, sql, type SQL} from 'drizzle-orm
 import {alias} from 'drizzle-orm/pg-core';
 import {countBy, groupBy, partition, union, uniq} from 'es-toolkit';
 import type {Queryable} from '../../db/database.ts';
+import {isAnyOf} from '../../db/isAnyOf.ts';
 import {routes, routeStops} from '../routes/tables.ts';
 import {calculateLoad, getExceededLimits, type Cargo, type RouteSize} from './calculateLoad.ts';
 import type {DriverLoad} from './capacitySchemas.ts';
@@ -50,7 +51,7 @@ function listCargo(database: Queryable, condition?: SQL): Promise<DayCargo[]> {
     .where(and(or(isUnfinished, and(isCollected, isNotNull(pickup.id))), condition));
 }
 
-function listRoutes(database: Queryable, dates: string[]): Promise<DayRoute[]> {
+function listRoutes(database: Queryable, condition?: SQL): Promise<DayRoute[]> {
   return database
     .select({
       id: routes.id,
@@ -63,7 +64,7 @@ function listRoutes(database: Queryable, dates: string[]): Promise<DayRoute[]> {
     .from(routes)
     .innerJoin(routeStops, eq(routeStops.routeId, routes.id))
     .leftJoin(bookings, eq(bookings.id, routeStops.bookingId))
-    .where(inArray(routes.date, dates))
+    .where(condition)
     .groupBy(routes.id);
 }
 
@@ -76,12 +77,19 @@ export async function getDriverLoads(
   const uniqueDates = uniq(dates);
   const isAssigned = driverId ? eq(bookings.driverId, driverId) : isNotNull(bookings.driverId);
   const drivers = await listAssignableDrivers(database, driverId);
-  const dayRoutes = await listRoutes(database, uniqueDates);
   const dayCargo = await listCargo(
     database,
     and(
       inArray(bookings.deliveryDate, uniqueDates),
-      or(isAssigned, inArray(bookings.id, addedBookingIds)),
+      or(isAssigned, isAnyOf(bookings.id, addedBookingIds)),
+    ),
+  );
+  const cargoRouteIds = uniq(dayCargo.flatMap(cargo => cargo.routeId ?? []));
+  const dayRoutes = await listRoutes(
+    database,
+    and(
+      inArray(routes.date, uniqueDates),
+      driverId ? or(eq(routes.driverId, driverId), isAnyOf(routes.id, cargoRouteIds)) : undefined,
     ),
   );
 
@@ -96,22 +104,25 @@ export async function getDriverLoads(
     const addedCargo = unfinishedCargo.filter(
       cargo => cargo.date === date && addedIds.has(cargo.id),
     );
-    const sourceRoutes = dayRoutes.filter(({id}) => addedCargo.some(cargo => cargo.routeId === id));
+    const addedCounts = countBy(addedCargo, cargo => cargo.routeId ?? '');
+    const sourceRoutes = dayRoutes.filter(route => route.id in addedCounts);
 
     return drivers.map(({id, vehicle}) => {
       const key = getKey({date, driverId: id});
-      const driverCargo = union(cargoByKey[key] ?? [], addedCargo);
-      const cargoCounts = countBy(driverCargo, cargo => cargo.routeId ?? '');
+      const ownCargo = (cargoByKey[key] ?? []).filter(cargo => !addedIds.has(cargo.id));
+      const ownCounts = countBy(ownCargo, cargo => cargo.routeId ?? '');
+      const countCargo = (routeId: string): number =>
+        (ownCounts[routeId] ?? 0) + (addedCounts[routeId] ?? 0);
       // A route moves to the driver who gets all of its unfinished bookings.
       const movedRoutes = sourceRoutes.filter(
-        route => cargoCounts[route.id] === route.unfinishedBookingCount,
+        route => countCargo(route.id) === route.unfinishedBookingCount,
       );
       // A collection stays aboard until its route is finished.
-      const carriedCargo = (collectedCargoByKey[key] ?? []).filter(({routeId}) =>
-        driverCargo.some(cargo => cargo.routeId === routeId),
+      const carriedCargo = (collectedCargoByKey[key] ?? []).filter(
+        ({routeId}) => routeId !== null && countCargo(routeId) > 0,
       );
       const load = calculateLoad(
-        [...driverCargo, ...carriedCargo],
+        [...ownCargo, ...addedCargo, ...carriedCargo],
         union(routesByKey[key] ?? [], movedRoutes),
       );
       const exceededLimits = vehicle ? getExceededLimits(load, vehicle) : [];

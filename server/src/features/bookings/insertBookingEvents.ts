@@ -1,3 +1,4 @@
+import {sql} from 'drizzle-orm';
 import type {Queryable} from '../../db/database.ts';
 import {bookingEvents} from './tables.ts';
 
@@ -17,7 +18,12 @@ export async function insertBookingEvents(
   {actorId, at}: ChangeContext,
   events: NewBookingEvent[],
 ): Promise<void> {
-  if (events.length > 0) {
-    await database.insert(bookingEvents).values(events.map(event => ({...event, actorId, at})));
+  if (events.length === 0) {
+    return;
   }
+  await database.execute(sql`
+    insert into ${bookingEvents} (booking_id, type, detail, actor_id, at)
+    select "bookingId", type, coalesce(detail, '{}'), ${actorId}::uuid, ${at}::timestamptz
+    from jsonb_to_recordset(${JSON.stringify(events)})
+      as event ("bookingId" uuid, type booking_event_type, detail jsonb)`);
 }

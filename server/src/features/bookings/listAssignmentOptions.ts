@@ -1,5 +1,5 @@
-import {inArray} from 'drizzle-orm';
 import {groupBy, maxBy} from 'es-toolkit';
+import {isAnyOf} from '../../db/isAnyOf.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {toBusinessDate} from '../../lib/businessTime.ts';
 import {isOnline} from '../../lib/presence.ts';
@@ -25,7 +25,7 @@ export async function listAssignmentOptions(
     database
       .selectDistinct({date: bookings.deliveryDate})
       .from(bookings)
-      .where(inArray(bookings.id, bookingIds)),
+      .where(isAnyOf(bookings.id, bookingIds)),
   ]);
   const dates = dateRows.length > 0 ? dateRows.map(row => row.date) : [toBusinessDate(now)];
   const loads = await getDriverLoads(database, dates, {addedBookingIds: bookingIds});

@@ -1,16 +1,18 @@
-import {and, count, sql, type SQL} from 'drizzle-orm';
+import {and, count, type SQL} from 'drizzle-orm';
 import type {Database} from '../../db/database.ts';
-import {toPage} from '../../http/pagination.ts';
+import {isAnyOf} from '../../db/isAnyOf.ts';
+import {toPage, type Page} from '../../http/pagination.ts';
 import type {StatusCounts} from './fieldSchemas.ts';
 import {buildFilterCondition} from './filterCondition.ts';
 import {getBookings} from './getBooking.ts';
 import {buildCursorCondition, buildListOrder, getSortKey} from './listOrder.ts';
 import type {BookingListQuery, BookingPage} from './listSchemas.ts';
+import type {Booking} from './schemas.ts';
 import {searchBookings} from './searchBookings.ts';
 import {bookings} from './tables.ts';
 
 function buildIdCondition(ids: string[] | undefined): SQL | undefined {
-  return ids && sql`${bookings.id} = any(${sql.param(ids)})`;
+  return ids && isAnyOf(bookings.id, ids);
 }
 
 async function countByStatus(database: Database, condition?: SQL): Promise<StatusCounts> {
@@ -26,32 +28,41 @@ async function countByStatus(database: Database, condition?: SQL): Promise<Statu
   return counts;
 }
 
-export async function listBookings(
+async function getPage(
   database: Database,
   query: BookingListQuery,
-): Promise<BookingPage> {
-  const matches = query.q ? await searchBookings(database, {...query, q: query.q}) : undefined;
-  const order = buildListOrder(bookings, query);
-  const pageIds = database
-    .select({id: bookings.id})
+  matchIds: string[] | undefined,
+): Promise<Page<Booking>> {
+  const {id, deliveryDate, windowStart, ref} = bookings;
+  const rows = await database
+    .select({id, deliveryDate, windowStart, ref})
     .from(bookings)
     .where(
       and(
         buildFilterCondition(query),
         buildCursorCondition(bookings, query),
-        buildIdCondition(matches?.pageIds),
+        buildIdCondition(matchIds),
       ),
     )
-    .orderBy(...order)
+    .orderBy(...buildListOrder(bookings, query))
     .limit(query.limit + 1);
+  const {items, nextCursor} = toPage(rows, query.limit, getSortKey);
+  const bookingIds = items.map(item => item.id);
+  return {items: await getBookings(database, bookingIds), nextCursor};
+}
+
+export async function listBookings(
+  database: Database,
+  query: BookingListQuery,
+): Promise<BookingPage> {
+  const matches = query.q ? await searchBookings(database, {...query, q: query.q}) : undefined;
   const countCondition = and(
     buildFilterCondition({...query, status: undefined}),
     buildIdCondition(matches?.countedIds),
   );
-
-  const [rows, statusCounts] = await Promise.all([
-    getBookings(database, pageIds, order),
+  const [page, statusCounts] = await Promise.all([
+    getPage(database, query, matches?.pageIds),
     countByStatus(database, countCondition),
   ]);
-  return {...toPage(rows, query.limit, getSortKey), statusCounts};
+  return {...page, statusCounts};
 }

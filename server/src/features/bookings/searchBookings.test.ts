@@ -1,4 +1,4 @@
-import {eq} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 import {range} from 'es-toolkit';
 import {expect, it} from 'vitest';
 import {fetchBookingIds, fetchBookingPage} from '../../../test/bookingRequests.ts';
@@ -41,6 +41,48 @@ it('finds an abbreviated street type', async () => {
   });
 
   expect(await fetchBookingIds({q: '17 Glebe Pt Rd'})).toEqual([booking.id]);
+});
+
+it('finds the references that start with one digit, newest first', async () => {
+  const older = await insertBooking({ref: 'RB-79000', deliveryDate: '2027-01-01'});
+  const newer = await insertBooking({ref: 'RB-70001', deliveryDate: '2027-01-02'});
+  await insertBooking({ref: 'RB-17777'});
+
+  expect(await fetchBookingIds({q: 'RB-7'})).toEqual([newer.id, older.id]);
+});
+
+it.each(['45 Crown Avenue', '45 Crown Street, Surry Hills VIC', '45 Crown Street, Surry Downs'])(
+  'requires every word of "%s"',
+  async q => {
+    await insertBooking({dropoffAddress: buildAddress(3, '45 Crown Street, Surry Hills NSW 2010')});
+
+    expect(await fetchBookingIds({q})).toEqual([]);
+  },
+);
+
+it("finds only one driver's matches", async () => {
+  const booking = await insertBooking({status: 'assigned'});
+  await insertBooking({status: 'assigned'});
+
+  expect(await fetchBookingIds({q: 'linh', driverId: booking.driverId})).toEqual([booking.id]);
+});
+
+it('finds the matches of a common term on both sides of 10,000 other bookings', async () => {
+  const newest = await insertBooking({deliveryDate: '2027-02-01'});
+  const secondNewest = await insertBooking({deliveryDate: '2027-01-31'});
+  const oldest = await insertBooking({deliveryDate: '2025-01-01'});
+  const other = await insertBooking({customerId: (await insertCustomer({name: 'Grace Wu'})).id});
+  const columns = sql`kind, customer_id, pickup_address, dropoff_address, job_type, items,
+    payment_type, amount, delivery_date, window_start, window_end`;
+  await server.database.execute(sql`
+    insert into bookings (${columns})
+    select ${columns} from bookings, generate_series(1, 10000) where id = ${other.id}`);
+
+  expect(await fetchBookingIds({q: 'linh', limit: 2})).toEqual([
+    newest.id,
+    secondNewest.id,
+    oldest.id,
+  ]);
 });
 
 it('matches a street number in full', async () => {

@@ -1,10 +1,15 @@
-import {and, or, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import {and, or, sql, type SQL} from 'drizzle-orm';
 import {normalizePhone} from '../../lib/phone.ts';
-import {listFullWords} from '../places/addressWords.ts';
+import {isUnindexedPrefix, listFullWords} from '../places/addressWords.ts';
+import {bookingSearch} from './tables.ts';
 
 const TRIGRAM_LENGTH = 3;
 /** With fewer digits, text such as `88-92` is a street number. */
 const MIN_PHONE_DIGIT_COUNT = 5;
+/** A street number and name, or a first name and surname. */
+const MIN_INDEXED_WORD_COUNT = 2;
+/** This many characters narrow a million rows to a few. */
+const SELECTIVE_LENGTH = 10;
 
 /** Returns the digits of `text` if it is part or all of a phone number or of a reference's number. */
 function getSearchDigits(text: string): string | null {
@@ -21,29 +26,43 @@ function getSearchDigits(text: string): string | null {
  * A word matches anywhere. A number, or a word too short to have a trigram of its own, matches only
  * the start of a word, and a number that other words follow matches only the whole number.
  */
-function buildWordCondition(column: SQLWrapper, word: string, isLastWord: boolean): SQL {
+function buildWordCondition(word: string, isLastWord: boolean): SQL {
   const prefix = /^\d/.test(word) || word.length < TRIGRAM_LENGTH ? '% ' : '%';
   const suffix = /\d$/.test(word) && !isLastWord ? ' %' : '%';
-  return sql`${column} like (${prefix} || to_search_words(${word}) || ${suffix})`;
+  return sql`${bookingSearch.searchText} like (${prefix} || to_search_words(${word}) || ${suffix})`;
 }
 
-/** Matches rows whose `column`, the text of `booking_search`, contains every word of `searchText`. */
-export function buildSearchCondition(column: SQLWrapper, searchText: string): SQL {
+/** The index reads every row of each trigram, so it gets only enough words, and none such as Street or NSW. */
+function pickIndexedWords(words: string[]): string[] {
+  const indexedWords = words.slice(0, MIN_INDEXED_WORD_COUNT);
+  for (const word of words.slice(MIN_INDEXED_WORD_COUNT)) {
+    if (indexedWords.join('').length < SELECTIVE_LENGTH && !isUnindexedPrefix(word.toLowerCase())) {
+      indexedWords.push(word);
+    }
+  }
+  return indexedWords;
+}
+
+/** Matches the rows of `booking_search` that contain every word of `searchText`. */
+export function buildSearchCondition(searchText: string): SQL {
   const digits = getSearchDigits(searchText);
   if (digits !== null) {
-    return sql`${column} like ${`%${digits}%`}`;
+    return sql`${bookingSearch.searchText} like ${`%${digits}%`}`;
   }
   const words = searchText
     .replace(/\brb\W*(?=\d)/i, 'rb-')
     .split(/[\s,]+/)
     .filter(word => /[\p{Letter}\p{Number}]/u.test(word));
-  const conditions = words.map((word, index) =>
-    or(
+  const indexedWords = pickIndexedWords(words);
+  const conditions = words.map((word, index) => {
+    const condition = or(
       ...[word, ...listFullWords(word)].map(spelling =>
-        buildWordCondition(column, spelling, index === words.length - 1),
+        buildWordCondition(spelling, index === words.length - 1),
       ),
-    ),
-  );
+    );
+    // IS TRUE keeps a condition from using the index.
+    return indexedWords.includes(word) ? condition : sql`(${condition}) is true`;
+  });
   return and(...conditions) ?? sql`false`;
 }
 

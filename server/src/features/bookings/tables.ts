@@ -154,6 +154,15 @@ export const bookingSearch = pgTable(
       table.windowStart,
       table.bookingId,
     ),
-    index('booking_search_text_index').using('gin', table.searchText.op('gin_trgm_ops')),
+    index('booking_search_ref_start_index').on(
+      sql`left(${table.ref}, 4)`,
+      table.deliveryDate,
+      table.windowStart,
+      table.ref,
+    ),
+    // In kB. Every search reads the pending list, and the write that fills it has to merge it.
+    index('booking_search_text_index')
+      .using('gin', table.searchText.op('gin_trgm_ops'))
+      .with({gin_pending_list_limit: 512}),
   ],
 );

@@ -1,3 +1,4 @@
+import {sql} from 'drizzle-orm';
 import {expect, it} from 'vitest';
 import {
   createDriverChat,
@@ -55,6 +56,27 @@ it.each(['nguyen', 'Ng', 'l'])('finds Linh Nguyễn by "%s"', async q => {
   const response = await server.adminApi.get('/conversations').query({q});
 
   expect(response.body.items).toMatchObject([{name: 'Linh Nguyễn'}]);
+});
+
+it('finds a conversation by a name that 3,000 customers have', async () => {
+  await (await createDriverChat({name: 'Linh Nguyễn'})).sendText('Hello');
+  await (await createDriverChat()).sendText('Hello');
+  await server.database.execute(sql`
+    insert into customers (name, phone) select 'Linh ' || n, '+61491570006' from generate_series(1, 3000) as n`);
+
+  const response = await server.adminApi.get('/conversations').query({q: 'linh'});
+
+  expect(response.body.items).toMatchObject([{name: 'Linh Nguyễn'}]);
+});
+
+it("finds a staff conversation by the other member's name only", async () => {
+  await sendAsAdmin(await openConversationAsAdmin('staff', server.dispatcher.id));
+  const search = async (api: typeof server.adminApi, q: string) =>
+    (await api.get('/conversations').query({q})).body.items;
+
+  expect(await search(server.adminApi, 'Sam')).toMatchObject([{name: 'Sam Reid'}]);
+  expect(await search(server.dispatcherApi, 'Priya')).toMatchObject([{name: 'Priya Nair'}]);
+  expect(await search(server.adminApi, 'Priya')).toEqual([]);
 });
 
 it('gives two staff members one conversation, named after the other', async () => {

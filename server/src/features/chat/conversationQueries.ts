@@ -8,20 +8,15 @@ import {idSchema, instantInputSchema} from '../../http/schemas.ts';
 import {attachments} from '../attachments/tables.ts';
 import {vehicles} from '../vehicles/tables.ts';
 import {hasMember} from './membership.ts';
-import {contactColumns, isParticipantOnline, matchesName} from './participants.ts';
+import {contactColumns, isParticipantOnline} from './participants.ts';
 import type {Conversation, ParticipantQuery, UnreadTotals} from './schemas.ts';
+import {buildSearchCondition} from './searchCondition.ts';
 import {conversations, messages, participants, unreadCounts} from './tables.ts';
 
 const sortKeySchema = z.tuple([instantInputSchema, idSchema]);
 
 function getCounterpartId(staffId: string): SQL {
   return sql`coalesce(nullif(${conversations.peerId}, ${staffId}), ${conversations.participantId})`;
-}
-
-/** IS TRUE makes the planner find the matching names once, instead of testing each conversation's. */
-function matchesCounterpartName(staffId: string, text: string): SQL {
-  const matchingIds = sql`select ${participants.id} from ${participants} where ${matchesName(text)}`;
-  return sql`(${getCounterpartId(staffId)} in (${matchingIds})) is true`;
 }
 
 /** Returns conversations as the staff member sees them, most recent first. */
@@ -99,7 +94,7 @@ export async function listConversations(
   const condition = and(
     isNotNull(conversations.lastMessageAt),
     participantType && eq(conversations.participantType, participantType),
-    q ? matchesCounterpartName(staffId, q) : undefined,
+    q ? await buildSearchCondition(dependencies.database, staffId, q) : undefined,
     cursor
       ? sql`(${conversations.lastMessageAt}, ${conversations.id}) < ${decodeCursor(cursor, sortKeySchema)}`
       : undefined,

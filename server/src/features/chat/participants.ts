@@ -1,7 +1,6 @@
-import {and, eq, ne, sql, type SQL} from 'drizzle-orm';
+import {and, eq, inArray, ne, sql, type SQL} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Queryable} from '../../db/database.ts';
-import {containsText, toSortName} from '../../db/textSearch.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {requireRecord} from '../../http/commonErrors.ts';
 import {decodeCursor, toPage, type Page} from '../../http/pagination.ts';
@@ -15,7 +14,6 @@ import {participants} from './tables.ts';
 
 const TRIGRAM_LENGTH = 3;
 
-const normalizedName = sql`normalize_search_text(${participants.name})`;
 const sortKeySchema = z.tuple([nameSchema, idSchema]);
 
 /** For a query of `participants` that joins `vehicles`. */
@@ -39,15 +37,15 @@ export function isParticipantOnline(now: Date): SQL<boolean | null> {
 /** Latin text shorter than a trigram matches only the start of a word, which the index can still find. */
 export function matchesName(text: string): SQL {
   if (text.length >= TRIGRAM_LENGTH || !/^[a-z]+$/i.test(text)) {
-    return containsText(participants.name, text);
+    return sql`${participants.searchName} like to_search_pattern(${text})`;
   }
   const prefix = text.toLowerCase();
-  return sql`(${normalizedName} like ${`${prefix}%`} or ${normalizedName} like ${`% ${prefix}%`})`;
+  return sql`(${participants.searchName} like ${`${prefix}%`} or ${participants.searchName} like ${`% ${prefix}%`})`;
 }
 
-function isAfterCursor(cursor: string, isSearch: boolean): SQL {
+function isAfterCursor(cursor: string): SQL {
   const [name, id] = decodeCursor(cursor, sortKeySchema);
-  return sql`(${toSortName(participants.name, isSearch)}, ${participants.id}) > (${toSortName(name, isSearch)}, ${id})`;
+  return sql`(${participants.searchName}, ${participants.id}) > (normalize_search_text(${name}), ${id})`;
 }
 
 export async function getParticipant(
@@ -67,21 +65,26 @@ export async function listContacts(
   staffId: string,
   {participantType, q, cursor, limit}: ParticipantQuery,
 ): Promise<Page<Contact>> {
-  const isSearch = Boolean(q);
-  const rows = await database
-    .select({...contactColumns, online: isParticipantOnline(clock.now())})
+  // Selecting only the ids lets a search for a common name read `customers_name_order_index` alone.
+  const pageIds = database
+    .select({id: participants.id})
     .from(participants)
-    .leftJoin(vehicles, and(eq(vehicles.driverId, participants.id), vehicles.active))
     .where(
       and(
         eq(participants.active, true),
         ne(participants.id, staffId),
         participantType && eq(participants.type, participantType),
         q ? matchesName(q) : undefined,
-        cursor ? isAfterCursor(cursor, isSearch) : undefined,
+        cursor ? isAfterCursor(cursor) : undefined,
       ),
     )
-    .orderBy(toSortName(participants.name, isSearch), participants.id)
+    .orderBy(participants.searchName, participants.id)
     .limit(limit + 1);
+  const rows = await database
+    .select({...contactColumns, online: isParticipantOnline(clock.now())})
+    .from(participants)
+    .leftJoin(vehicles, and(eq(vehicles.driverId, participants.id), vehicles.active))
+    .where(inArray(participants.id, pageIds))
+    .orderBy(participants.searchName, participants.id);
   return toPage(rows, limit, contact => [contact.name, contact.participantId]);
 }

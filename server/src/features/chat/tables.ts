@@ -26,6 +26,7 @@ export const participants = pgView('chat_participants', {
   name: text().notNull(),
   phone: text(),
   active: boolean().notNull(),
+  searchName: text().notNull(),
 }).existing();
 
 export const conversations = pgTable(

@@ -1,7 +1,6 @@
-import {and, eq, like, or, sql, type SQL} from 'drizzle-orm';
+import {and, eq, inArray, like, or, sql, type SQL} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Queryable} from '../../db/database.ts';
-import {toSortName} from '../../db/textSearch.ts';
 import {decodeCursor, toPage, type Page} from '../../http/pagination.ts';
 import {idSchema, nameSchema} from '../../http/schemas.ts';
 import {rateCards} from '../rate-cards/tables.ts';
@@ -30,9 +29,9 @@ function buildSearchCondition(text: string): SQL | undefined {
   return or(and(...wordConditions), buildPhoneCondition(text));
 }
 
-function buildCursorCondition(cursor: string, isSearch: boolean): SQL {
+function buildCursorCondition(cursor: string): SQL {
   const [name, id] = decodeCursor(cursor, sortKeySchema);
-  return sql`(${toSortName(customers.name, isSearch)}, ${customers.id}) > (${toSortName(name, isSearch)}, ${id})`;
+  return sql`(${customers.searchName}, ${customers.id}) > (normalize_search_text(${name}), ${id})`;
 }
 
 /** Returns a page of customers in name order. */
@@ -40,20 +39,25 @@ export async function listCustomers(
   database: Queryable,
   {q, isBusiness, rateCardId, cursor, limit}: CustomerQuery,
 ): Promise<Page<Customer>> {
-  const isSearch = Boolean(q);
-  const rows = await database
-    .select(customerColumns)
+  // Selecting only the ids lets a search for a common term read `customers_name_order_index` alone.
+  const pageIds = database
+    .select({id: customers.id})
     .from(customers)
-    .leftJoin(rateCards, eq(rateCards.id, customers.rateCardId))
     .where(
       and(
         q ? buildSearchCondition(q) : undefined,
         isBusiness === undefined ? undefined : eq(customers.isBusiness, isBusiness),
         rateCardId ? eq(customers.rateCardId, rateCardId) : undefined,
-        cursor ? buildCursorCondition(cursor, isSearch) : undefined,
+        cursor ? buildCursorCondition(cursor) : undefined,
       ),
     )
-    .orderBy(toSortName(customers.name, isSearch), customers.id)
+    .orderBy(customers.searchName, customers.id)
     .limit(limit + 1);
+  const rows = await database
+    .select(customerColumns)
+    .from(customers)
+    .leftJoin(rateCards, eq(rateCards.id, customers.rateCardId))
+    .where(inArray(customers.id, pageIds))
+    .orderBy(customers.searchName, customers.id);
   return toPage(rows, limit, customer => [customer.name, customer.id]);
 }

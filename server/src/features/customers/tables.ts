@@ -12,7 +12,10 @@ export const customers = pgTable(
     email: text(),
     isBusiness: boolean().notNull().default(false),
     rateCardId: uuid().references(() => rateCards.id),
-    /** Stored, because a search too short for the trigram index compares every row. */
+    /** This and `searchText` are stored, because a search compares and sorts thousands of rows. */
+    searchName: text()
+      .notNull()
+      .generatedAlwaysAs(sql`normalize_search_text(name)`),
     searchText: text()
       .notNull()
       .generatedAlwaysAs(sql`normalize_search_text(name || ' ' || coalesce(email, ''))`),
@@ -22,12 +25,9 @@ export const customers = pgTable(
       'customers_business_rate_card',
       sql`not ${table.isBusiness} or ${table.rateCardId} is not null`,
     ),
-    index('customers_name_order_index').on(sql`normalize_search_text(${table.name})`, table.id),
+    index('customers_name_order_index').on(table.searchName, table.id, table.searchText),
     index('customers_rate_card_index').on(table.rateCardId),
-    index('customers_name_search_index').using(
-      'gin',
-      sql`normalize_search_text(${table.name}) gin_trgm_ops`,
-    ),
+    index('customers_name_search_index').using('gin', table.searchName.op('gin_trgm_ops')),
     index('customers_text_search_index').using('gin', table.searchText.op('gin_trgm_ops')),
     index('customers_phone_search_index').using('gin', table.phone.op('gin_trgm_ops')),
   ],

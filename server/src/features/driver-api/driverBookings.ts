@@ -1,4 +1,4 @@
-import {and, asc, eq} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 import type {Database, Transaction} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {requireRecord} from '../../http/commonErrors.ts';
@@ -12,16 +12,20 @@ import {bookings} from '../bookings/tables.ts';
 import {driverApiErrors} from './errors.ts';
 import type {DriverStatusInput} from './schemas.ts';
 
-export function listDriverBookings(
+export async function listDriverBookings(
   database: Database,
   driverId: string,
   date: string,
 ): Promise<Booking[]> {
-  const bookingIds = database
+  const rows = await database
     .select({id: bookings.id})
     .from(bookings)
-    .where(and(eq(bookings.driverId, driverId), eq(bookings.deliveryDate, date)));
-  return getBookings(database, bookingIds, [asc(bookings.windowStart), asc(bookings.ref)]);
+    .where(and(eq(bookings.driverId, driverId), eq(bookings.deliveryDate, date)))
+    .orderBy(bookings.windowStart, bookings.ref);
+  return getBookings(
+    database,
+    rows.map(row => row.id),
+  );
 }
 
 /** Throws 404 for another driver's booking. Repeating a change succeeds and changes nothing. */

@@ -9,7 +9,7 @@ import {recomputeRoute} from './recomputeRoute.ts';
 import {getRouteLegsOrEstimates, limitRoutingTime, requireRouteLegs} from './routeLegs.ts';
 import {getPathPoints, type RoutePlan} from './routePlan.ts';
 import {assertValidStops} from './routeRules.ts';
-import {saveRoutes} from './saveRoutes.ts';
+import {saveRoute} from './saveRoutes.ts';
 import type {Route} from './schemas.ts';
 
 interface CommitOptions {
@@ -37,7 +37,7 @@ export async function commitRoutePlan(
     await lockAssignments(transaction);
     const plan = await buildPlan(transaction);
     if (isEqual(getPathPoints(plan), getPathPoints(draftPlan))) {
-      await saveRoutes(transaction, dependencies, [{plan, legs}]);
+      await saveRoute(transaction, dependencies, {plan, legs});
     } else {
       const routingEngine = limitRoutingTime(dependencies.routingEngine);
       await recomputeRoute(transaction, {...dependencies, routingEngine}, plan);

@@ -1,17 +1,19 @@
-import {eq, getTableColumns, inArray} from 'drizzle-orm';
+import {eq, getTableColumns} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
-import {groupBy} from 'es-toolkit';
+import {groupBy, pick} from 'es-toolkit';
 import type {Queryable} from '../../db/database.ts';
+import {isAnyOf} from '../../db/isAnyOf.ts';
 import {requireRecord} from '../../http/commonErrors.ts';
 import {bookings} from '../bookings/tables.ts';
 import {customers} from '../customers/tables.ts';
 import {drivers} from '../drivers/tables.ts';
 import {vehicles} from '../vehicles/tables.ts';
-import type {StopBooking} from './routePlan.ts';
+import {STOP_BOOKING_FIELDS, type StopBooking} from './routePlan.ts';
 import type {Route} from './schemas.ts';
 import {routes, routeStops} from './tables.ts';
 
 const jockeys = alias(drivers, 'jockeys');
+const bookingColumns = pick(getTableColumns(bookings), STOP_BOOKING_FIELDS);
 const customerColumns = {customerName: customers.name, customerPhone: customers.phone};
 
 export type StoredStop = typeof routeStops.$inferSelect & {booking: StopBooking | null};
@@ -25,21 +27,21 @@ export async function loadStopBookings(
   bookingIds: string[],
 ): Promise<Map<string, StopBooking>> {
   const rows = await database
-    .select({...getTableColumns(bookings), ...customerColumns})
+    .select({...bookingColumns, ...customerColumns})
     .from(bookings)
     .innerJoin(customers, eq(customers.id, bookings.customerId))
-    .where(inArray(bookings.id, bookingIds));
+    .where(isAnyOf(bookings.id, bookingIds));
   return new Map(rows.map(row => [row.id, row]));
 }
 
 /** The two stops of a booking share one `booking` object. */
 async function loadStops(database: Queryable, routeIds: string[]): Promise<StoredStop[]> {
   const rows = await database
-    .select({stop: routeStops, booking: bookings, customer: customerColumns})
+    .select({stop: routeStops, booking: bookingColumns, customer: customerColumns})
     .from(routeStops)
     .leftJoin(bookings, eq(bookings.id, routeStops.bookingId))
     .leftJoin(customers, eq(customers.id, bookings.customerId))
-    .where(inArray(routeStops.routeId, routeIds))
+    .where(isAnyOf(routeStops.routeId, routeIds))
     .orderBy(routeStops.seq);
   const bookingsById = new Map(
     rows.map(({stop, booking, customer}) => [
@@ -66,7 +68,7 @@ export async function loadRoutes(database: Queryable, routeIds: string[]): Promi
     .leftJoin(drivers, eq(drivers.id, routes.driverId))
     .leftJoin(jockeys, eq(jockeys.id, routes.jockeyId))
     .leftJoin(vehicles, eq(vehicles.id, routes.vehicleId))
-    .where(inArray(routes.id, routeIds))
+    .where(isAnyOf(routes.id, routeIds))
     .orderBy(routes.startTime, routes.id);
   const stopsByRouteId = groupBy(await loadStops(database, routeIds), stop => stop.routeId);
   return rows.map(({route, ...crew}) => ({

@@ -2,6 +2,7 @@ import {zipWith} from 'es-toolkit';
 import type {Transaction} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {LegDependencies} from '../travel-times/getLegs.ts';
+import {enqueueRouteMatrices} from './enqueueRouteMatrices.ts';
 import {listRouteLegsOrEstimates} from './routeLegs.ts';
 import type {RoutePlan} from './routePlan.ts';
 import {saveRoutes} from './saveRoutes.ts';
@@ -24,16 +25,17 @@ export async function recomputeRoutes(
     const legLists = await listRouteLegsOrEstimates(legDependencies, group, {avoidTolls});
     await saveRoutes(
       transaction,
-      dependencies,
       zipWith(group, legLists, (plan, legs) => ({plan, legs})),
     );
   }
 }
 
-export function recomputeRoute(
+/** Also queues the travel times that Optimise needs. */
+export async function recomputeRoute(
   transaction: Transaction,
   dependencies: RouteDependencies,
   plan: RoutePlan,
 ): Promise<void> {
-  return recomputeRoutes(transaction, dependencies, [plan]);
+  await recomputeRoutes(transaction, dependencies, [plan]);
+  await enqueueRouteMatrices(transaction, dependencies, [plan]);
 }

@@ -4,7 +4,7 @@ import type {Dependencies} from '../../dependencies.ts';
 import {toBusinessDate} from '../../lib/businessTime.ts';
 import {loadRoutes} from './loadRoutes.ts';
 import {getRouteLegsOrEstimates} from './routeLegs.ts';
-import {saveRoutes} from './saveRoutes.ts';
+import {saveRoute} from './saveRoutes.ts';
 import {routes} from './tables.ts';
 
 /** Recomputes the routes from today on that have an estimated leg. */
@@ -25,7 +25,7 @@ export async function repairRoutes(dependencies: Dependencies): Promise<void> {
       await lockAssignments(transaction);
       const isSameVersion = and(eq(routes.id, route.id), eq(routes.updatedAt, route.updatedAt));
       if ((await transaction.$count(routes, isSameVersion)) > 0) {
-        await saveRoutes(transaction, dependencies, [{plan: route, legs}]);
+        await saveRoute(transaction, dependencies, {plan: route, legs});
       }
     });
   }

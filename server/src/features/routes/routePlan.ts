@@ -8,7 +8,30 @@ import {isSamePoint} from '../travel-times/pointKey.ts';
 
 export type StopKind = 'pickup' | 'dropoff';
 
-export interface StopBooking extends BookingRow {
+/** The columns that routes use. A bulk action loads thousands of these rows. */
+export const STOP_BOOKING_FIELDS = [
+  'id',
+  'ref',
+  'kind',
+  'status',
+  'pickupAddress',
+  'dropoffAddress',
+  'useWarehouse',
+  'jobType',
+  'amount',
+  'driverId',
+  'deliveryDate',
+  'windowStart',
+  'windowEnd',
+  'deliveredAt',
+  'contactName',
+  'contactPhone',
+  'totalVolumeM3',
+  'totalWeightKg',
+  'updatedAt',
+] as const;
+
+export interface StopBooking extends Pick<BookingRow, (typeof STOP_BOOKING_FIELDS)[number]> {
   customerName: string;
   customerPhone: string;
 }

@@ -1,62 +1,56 @@
-import {and, inArray, sql} from 'drizzle-orm';
-import type {PgInsertValue} from 'drizzle-orm/pg-core';
+import {and, sql} from 'drizzle-orm';
 import {round, sumBy} from 'es-toolkit';
 import type {Transaction} from '../../db/database.ts';
+import {isAnyOf} from '../../db/isAnyOf.ts';
 import type {Dependencies} from '../../dependencies.ts';
-import {toBusinessDate} from '../../lib/businessTime.ts';
 import {decodePolyline, encodePolyline} from '../../lib/geo.ts';
-import {enqueueTravelMatrices} from '../travel-times/travelMatrixJob.ts';
 import {vehicles} from '../vehicles/tables.ts';
+import {enqueueRouteMatrices} from './enqueueRouteMatrices.ts';
 import type {RouteLeg} from './routeLegs.ts';
-import {getPathPoints, getStopBookings, type RoutePlan} from './routePlan.ts';
+import {getStopBookings, type RoutePlan} from './routePlan.ts';
 import {scheduleStops} from './scheduleStops.ts';
 import {routes, routeStops} from './tables.ts';
-
-/** Optimise fixes the first and last stop, so a shorter route has only one order. */
-export const MIN_OPTIMISABLE_STOP_COUNT = 4;
 
 interface RoutedPlan {
   plan: RoutePlan;
   legs: RouteLeg[];
 }
 
-function toRouteValues({plan, legs}: RoutedPlan): PgInsertValue<typeof routes> {
-  return {
+async function upsertRoutes(transaction: Transaction, routedPlans: RoutedPlan[]): Promise<void> {
+  const rows = routedPlans.map(({plan, legs}) => ({
     id: plan.id,
     date: plan.date,
-    startTime: plan.startTime,
-    driverId: plan.driverId,
-    jockeyId: plan.jockeyId,
-    vehicleId: sql`(select id from ${vehicles} where driver_id = ${plan.driverId} and active)`,
-    avoidTolls: plan.avoidTolls,
-    depotAddress: plan.depotAddress,
-    distanceKm: round(sumBy(legs, leg => leg.distanceMetres) / 1000, 1),
+    start_time: plan.startTime,
+    driver_id: plan.driverId,
+    jockey_id: plan.jockeyId,
+    avoid_tolls: plan.avoidTolls,
+    depot_address: plan.depotAddress,
+    distance_km: round(sumBy(legs, leg => leg.distanceMetres) / 1000, 1),
     polyline: encodePolyline(legs.flatMap(leg => decodePolyline(leg.polyline))),
-    isPathEstimated: legs.some(leg => leg.isEstimated),
-    totalAmount: sumBy(getStopBookings(plan.stops), booking => booking.amount),
-  };
-}
-
-async function upsertRoutes(transaction: Transaction, routedPlans: RoutedPlan[]): Promise<void> {
-  await transaction
-    .insert(routes)
-    .values(routedPlans.map(toRouteValues))
-    .onConflictDoUpdate({
-      target: routes.id,
-      set: {
-        startTime: sql`excluded.start_time`,
-        driverId: sql`excluded.driver_id`,
-        jockeyId: sql`excluded.jockey_id`,
-        // A past route keeps the vehicle that ran it, even if its driver has another one now.
-        vehicleId: sql`coalesce(case when ${routes.driverId} = excluded.driver_id then ${routes.vehicleId} end, excluded.vehicle_id)`,
-        avoidTolls: sql`excluded.avoid_tolls`,
-        depotAddress: sql`excluded.depot_address`,
-        distanceKm: sql`excluded.distance_km`,
-        polyline: sql`excluded.polyline`,
-        isPathEstimated: sql`excluded.is_path_estimated`,
-        totalAmount: sql`excluded.total_amount`,
-      },
-    });
+    is_path_estimated: legs.some(leg => leg.isEstimated),
+    total_amount: sumBy(getStopBookings(plan.stops), booking => booking.amount),
+  }));
+  const columns = sql`id, date, start_time, driver_id, jockey_id, avoid_tolls, depot_address,
+    distance_km, polyline, is_path_estimated, total_amount`;
+  await transaction.execute(sql`
+    insert into ${routes} (${columns}, vehicle_id)
+    select ${columns}, (select id from ${vehicles} where driver_id = route.driver_id and active)
+    from json_populate_recordset(null::${routes}, ${JSON.stringify(rows)}) as route
+    on conflict (id) do update set
+      start_time = excluded.start_time,
+      driver_id = excluded.driver_id,
+      jockey_id = excluded.jockey_id,
+      -- A past route keeps the vehicle that ran it, even if its driver has another one now.
+      vehicle_id = coalesce(
+        case when routes.driver_id = excluded.driver_id then routes.vehicle_id end,
+        excluded.vehicle_id
+      ),
+      avoid_tolls = excluded.avoid_tolls,
+      depot_address = excluded.depot_address,
+      distance_km = excluded.distance_km,
+      polyline = excluded.polyline,
+      is_path_estimated = excluded.is_path_estimated,
+      total_amount = excluded.total_amount`);
 }
 
 async function replaceStops(transaction: Transaction, routedPlans: RoutedPlan[]): Promise<void> {
@@ -78,7 +72,7 @@ async function replaceStops(transaction: Transaction, routedPlans: RoutedPlan[])
   const stopIds = sql.param(rows.map(row => row.id));
   await transaction
     .delete(routeStops)
-    .where(and(inArray(routeStops.routeId, routeIds), sql`${routeStops.id} <> all(${stopIds})`));
+    .where(and(isAnyOf(routeStops.routeId, routeIds), sql`${routeStops.id} <> all(${stopIds})`));
   // One JSON parameter, because the stops of many routes can exceed the limit of 65,535 parameters.
   await transaction.execute(sql`
     insert into ${routeStops}
@@ -91,27 +85,25 @@ async function replaceStops(transaction: Transaction, routedPlans: RoutedPlan[])
       window_end = excluded.window_end,
       travel_seconds = excluded.travel_seconds,
       eta = excluded.eta,
-      live_eta = null`);
+      live_eta = null
+    where route_stops is distinct from excluded`);
 }
 
-/** Writes each plan with everything derived from its legs, and queues the travel times that Optimise needs. */
+/** Writes each plan with everything derived from its legs. */
 export async function saveRoutes(
   transaction: Transaction,
-  {clock, jobQueue}: Pick<Dependencies, 'clock' | 'jobQueue'>,
   routedPlans: RoutedPlan[],
 ): Promise<void> {
   await upsertRoutes(transaction, routedPlans);
   await replaceStops(transaction, routedPlans);
+}
 
-  const today = toBusinessDate(clock.now());
-  const matrixJobs = routedPlans
-    .filter(({plan}) => plan.date >= today && plan.stops.length >= MIN_OPTIMISABLE_STOP_COUNT)
-    .flatMap(({plan}) =>
-      [false, true].map(avoidTolls => ({
-        points: getPathPoints(plan),
-        avoidTolls,
-        priority: avoidTolls === plan.avoidTolls ? 1 : -1,
-      })),
-    );
-  await enqueueTravelMatrices(transaction, jobQueue, matrixJobs);
+/** Writes one plan, and queues the travel times that Optimise needs. */
+export async function saveRoute(
+  transaction: Transaction,
+  dependencies: Pick<Dependencies, 'clock' | 'jobQueue'>,
+  routedPlan: RoutedPlan,
+): Promise<void> {
+  await saveRoutes(transaction, [routedPlan]);
+  await enqueueRouteMatrices(transaction, dependencies, [routedPlan.plan]);
 }

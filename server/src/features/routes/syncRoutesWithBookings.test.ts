@@ -1,5 +1,5 @@
 import {eq} from 'drizzle-orm';
-import {beforeEach, expect, it} from 'vitest';
+import {beforeEach, expect, it, vi} from 'vitest';
 import {buildAddress, insertCompany, insertDriver} from '../../../test/factories.ts';
 import {insertTestRoute} from '../../../test/routeFactories.ts';
 import {
@@ -125,6 +125,30 @@ it.each([
   await editBooking(middleBooking, changes);
 
   expect(await fetchRoute(route)).toMatchObject(expectedRoute);
+});
+
+it('queues travel times for a stop that moves', async () => {
+  const bookings = await insertDeliveries([1, 2, 3, 4, 5]);
+  await insertTestRoute(bookings);
+  const insertJobs = vi.spyOn(server.dependencies.jobQueue, 'insert');
+
+  await editBooking(bookings[0]!, {dropoffAddress: buildAddress(7)});
+
+  expect(insertJobs).toHaveBeenCalledExactlyOnceWith(
+    'travel-matrix',
+    expect.anything(),
+    expect.anything(),
+  );
+});
+
+it('queues no travel times when a stop is removed', async () => {
+  const bookings = await insertDeliveries([1, 2, 3, 4, 5]);
+  await insertTestRoute(bookings);
+  const insertJobs = vi.spyOn(server.dependencies.jobQueue, 'insert');
+
+  await sendBulkAction('status', bookings.slice(0, 1), {status: 'cancelled'});
+
+  expect(insertJobs).not.toHaveBeenCalled();
 });
 
 it('moves the window to the pickup when a delivery with two stops becomes a collection', async () => {

@@ -1,7 +1,9 @@
-import {inArray} from 'drizzle-orm';
 import {difference, isEqual, sumBy} from 'es-toolkit';
 import type {Transaction} from '../../db/database.ts';
+import {isAnyOf} from '../../db/isAnyOf.ts';
+import {isSamePoint} from '../travel-times/pointKey.ts';
 import {applyBookingChanges} from './applyBookingChanges.ts';
+import {enqueueRouteMatrices} from './enqueueRouteMatrices.ts';
 import {loadRoutes} from './loadRoutes.ts';
 import {recomputeRoutes, type RouteDependencies} from './recomputeRoute.ts';
 import {limitRoutingTime} from './routeLegs.ts';
@@ -14,6 +16,15 @@ interface SyncResult {
   removedBookingIds: string[];
 }
 
+/** Only a stop at a new position needs new travel times. */
+function hasMovedStop(plan: RoutePlan, previousPlan: RoutePlan): boolean {
+  const previousAddresses = new Map(previousPlan.stops.map(stop => [stop.id, stop.address]));
+  return plan.stops.some(({id, address}) => {
+    const previousAddress = previousAddresses.get(id);
+    return !previousAddress || !isSamePoint(address, previousAddress);
+  });
+}
+
 async function updateRoutesOfBookings(
   transaction: Transaction,
   dependencies: RouteDependencies,
@@ -23,9 +34,10 @@ async function updateRoutesOfBookings(
   const rows = await transaction
     .selectDistinct({routeId: routeStops.routeId})
     .from(routeStops)
-    .where(inArray(routeStops.bookingId, bookingIds));
+    .where(isAnyOf(routeStops.bookingId, bookingIds));
   const routeIds = rows.map(row => row.routeId);
   const changedPlans: RoutePlan[] = [];
+  const movedPlans: RoutePlan[] = [];
   const removedBookingIds: string[] = [];
 
   for (const route of await loadRoutes(transaction, routeIds)) {
@@ -36,11 +48,15 @@ async function updateRoutesOfBookings(
     if (!isEqual(plan, route) || totalAmount !== route.totalAmount || hasOutdatedEtas(route)) {
       changedPlans.push(plan);
     }
+    if (hasMovedStop(plan, route)) {
+      movedPlans.push(plan);
+    }
     const removedBookings = difference(getStopBookings(route.stops), keptBookings);
     removedBookingIds.push(...removedBookings.map(booking => booking.id));
   }
   const routingEngine = limitRoutingTime(dependencies.routingEngine);
   await recomputeRoutes(transaction, {...dependencies, routingEngine}, changedPlans);
+  await enqueueRouteMatrices(transaction, dependencies, movedPlans);
   return {removedBookingIds};
 }
 
@@ -51,8 +67,9 @@ export function syncRoutesWithBookings(
   bookingIds: string[],
   {isAssignment = false}: {isAssignment?: boolean} = {},
 ): Promise<SyncResult> {
+  const change = {bookingIds: new Set(bookingIds), isAssignment};
   return updateRoutesOfBookings(transaction, dependencies, bookingIds, plan =>
-    applyBookingChanges(plan, {bookingIds: new Set(bookingIds), isAssignment}),
+    applyBookingChanges(plan, change),
   );
 }
 

@@ -69,7 +69,7 @@ export const routeStops = pgTable(
     liveEta: instantColumn(),
   },
   table => [
-    index('route_stops_route_index').on(table.routeId, table.seq),
+    index('route_stops_route_index').on(table.routeId),
     unique('route_stops_booking_kind_unique').on(table.bookingId, table.kind),
   ],
 );

@@ -2,11 +2,11 @@ import {uniq} from 'es-toolkit';
 import type {Queryable} from '../../db/database.ts';
 import {formatPhone} from '../../documents/formatters.ts';
 import {toBusinessTime} from '../../lib/businessTime.ts';
+import {getBookings} from '../bookings/getBooking.ts';
+import type {Booking} from '../bookings/schemas.ts';
 import {getCompany} from '../company/getCompany.ts';
 import type {Company} from '../company/schemas.ts';
-import {toRoute} from '../routes/getRoute.ts';
-import {loadRoute} from '../routes/loadRoutes.ts';
-import type {StopBooking} from '../routes/routePlan.ts';
+import {getRoute} from '../routes/getRoute.ts';
 import type {Route, RouteStop} from '../routes/schemas.ts';
 
 const STOP_KIND_LABELS = {pickup: 'Pickup', dropoff: 'Drop-off'};
@@ -14,7 +14,7 @@ const OTHER_END_PREFIXES = {pickup: 'Take to', dropoff: 'Pick up from'};
 
 export interface RunSheetRow {
   stop: RouteStop;
-  booking: StopBooking | null;
+  booking: Booking | null;
   kindLabel: string;
   name: string | null;
   phones: string[];
@@ -34,20 +34,20 @@ export interface RunSheet {
   rows: RunSheetRow[];
 }
 
-function toRow(stop: RouteStop, booking: StopBooking | null, route: Route): RunSheetRow {
+function toRow(stop: RouteStop, booking: Booking | null, route: Route): RunSheetRow {
   const primaryStop = route.stops.find(
     other => other.isPrimary && other.bookingId === stop.bookingId,
   );
   const chargedBooking = (primaryStop ?? stop) === stop ? booking : null;
   const phoneNumbers = booking
-    ? [booking.contactPhone ?? booking.customerPhone, booking.customerPhone]
+    ? [booking.contactPhone ?? booking.customer.phone, booking.customer.phone]
     : [];
   const eta = stop.liveEta ?? stop.eta;
   return {
     stop,
     booking,
     kindLabel: STOP_KIND_LABELS[stop.kind],
-    name: stop.isWarehouse ? 'Warehouse' : (booking?.customerName ?? null),
+    name: stop.isWarehouse ? 'Warehouse' : (booking?.customer.name ?? null),
     phones: uniq(phoneNumbers).map(formatPhone),
     otherEnd:
       stop.missingOtherEnd && `${OTHER_END_PREFIXES[stop.kind]} ${stop.missingOtherEnd.text}`,
@@ -59,13 +59,14 @@ function toRow(stop: RouteStop, booking: StopBooking | null, route: Route): RunS
 }
 
 export async function getRunSheet(database: Queryable, routeId: string): Promise<RunSheet> {
-  const storedRoute = await loadRoute(database, routeId);
-  const route = toRoute(storedRoute);
+  const route = await getRoute(database, routeId);
+  const bookingIds = route.stops.flatMap(stop => stop.bookingId ?? []);
+  const bookings = await getBookings(database, bookingIds);
   return {
     company: await getCompany(database),
     route,
-    rows: route.stops.map((stop, index) =>
-      toRow(stop, storedRoute.stops[index]?.booking ?? null, route),
+    rows: route.stops.map(stop =>
+      toRow(stop, bookings.find(booking => booking.id === stop.bookingId) ?? null, route),
     ),
   };
 }

@@ -1,4 +1,5 @@
 import type {Database} from '../../db/database.ts';
+import {memoizeByDatabase} from '../../db/memoizeByDatabase.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {commonErrors} from '../../http/commonErrors.ts';
 import {hashToken} from '../auth/accessTokens.ts';
@@ -16,9 +17,6 @@ const RECORD_PINGS_SQL = `
     as ping("tokenHash" text, at timestamptz, lat float8, lng float8, "speedKmh" real, "batteryPct" smallint)
   order by "tokenHash", at`;
 
-/** Batching gives concurrent pings one commit, and leaves the rest of the pool to other requests. */
-const batchersByDatabase = new WeakMap<Database, (row: PingRow) => Promise<Set<string>>>();
-
 /** Returns the token hashes of `pingRows` that belong to a tracker. */
 async function recordPingRows(database: Database, pingRows: PingRow[]): Promise<Set<string>> {
   const {rows} = await database.$client.query<{tokenHash: string; isAuthenticated: boolean}>({
@@ -29,15 +27,17 @@ async function recordPingRows(database: Database, pingRows: PingRow[]): Promise<
   return new Set(rows.filter(row => row.isAuthenticated).map(row => row.tokenHash));
 }
 
+/** Batching gives concurrent pings one commit, and leaves the rest of the pool to other requests. */
+const getPingBatcher = memoizeByDatabase((database: Database) =>
+  createBatcher((rows: PingRow[]) => recordPingRows(database, rows)),
+);
+
 /** Stores a valid `report` and ignores an invalid one. Throws 401 for an unknown token. */
 export async function recordPing(
   {database, clock}: Dependencies,
   report: TrackerReport,
 ): Promise<void> {
-  const recordPingRow =
-    batchersByDatabase.get(database) ?? createBatcher(rows => recordPingRows(database, rows));
-  batchersByDatabase.set(database, recordPingRow);
-
+  const recordPingRow = getPingBatcher(database);
   const tokenHash = hashToken(report.token);
   const authenticatedHashes = await recordPingRow({
     tokenHash,

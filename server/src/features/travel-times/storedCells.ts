@@ -1,6 +1,7 @@
-import {and, eq, gt, inArray, sql} from 'drizzle-orm';
+import {and, eq, gt, sql} from 'drizzle-orm';
 import type {RoutingOptions, TravelCost} from '../../adapters/routing/RoutingEngine.ts';
 import type {Queryable} from '../../db/database.ts';
+import {isAnyOf} from '../../db/isAnyOf.ts';
 import {getExpiry} from './expiry.ts';
 import {travelTimes} from './tables.ts';
 
@@ -27,8 +28,8 @@ export async function readCells(
     .from(travelTimes)
     .where(
       and(
-        inArray(travelTimes.fromKey, pointKeys),
-        inArray(travelTimes.toKey, pointKeys),
+        isAnyOf(travelTimes.fromKey, pointKeys),
+        isAnyOf(travelTimes.toKey, pointKeys),
         eq(travelTimes.avoidTolls, avoidTolls),
         gt(travelTimes.expiresAt, now),
       ),
