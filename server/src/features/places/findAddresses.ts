@@ -2,6 +2,7 @@ import {sql, type SQL} from 'drizzle-orm';
 import type {Queryable} from '../../db/database.ts';
 import type {Address} from '../../http/schemas.ts';
 import type {Coordinates} from '../../lib/geo.ts';
+import {listFullWords} from './addressWords.ts';
 import type {AddressQuery} from './parseAddressQuery.ts';
 import type {SearchTerm} from './searchTerms.ts';
 
@@ -12,11 +13,16 @@ const APPROXIMATE_PENALTY_DEGREES = 0.3;
 
 type AddressRow = {streetLabel: string; lat: number; lng: number; isExact: boolean};
 
-function buildTextQuery(terms: SearchTerm[]): string {
-  return terms
-    .filter(term => term.isRequired)
+/** Two letters alone start a word of thousands of streets and suburbs, so they match only the start of a street's name. */
+function buildMatchCondition(requiredTerms: SearchTerm[]): SQL {
+  const text = requiredTerms.map(term => term.word).join(' ');
+  if (text.length === 2 && listFullWords(text).length === 0) {
+    return sql`ranking_text like ${`[${text}%`}`;
+  }
+  const textQuery = requiredTerms
     .map(({word, corrections}) => `(${[`${word}:*`, ...corrections].join(' | ')})`)
     .join(' & ');
+  return sql`search_vector @@ ${textQuery}::tsquery`;
 }
 
 /** Returns the fragments of `streets.rankingText` that match `term`. */
@@ -59,8 +65,8 @@ export async function findAddresses(
   terms: SearchTerm[],
   origin: Coordinates,
 ): Promise<Address[]> {
-  const textQuery = buildTextQuery(terms);
-  if (textQuery === '') {
+  const requiredTerms = terms.filter(term => term.isRequired);
+  if (requiredTerms.length === 0) {
     return [];
   }
   const typedLabel = numberLabel.toUpperCase();
@@ -72,7 +78,7 @@ export async function findAddresses(
       select id, label, lat, lng, ${buildScore(terms)} as score,
         point(lng, lat) <-> point(${origin.lng}, ${origin.lat}) as distance
       from streets
-      where search_vector @@ ${textQuery}::tsquery
+      where ${buildMatchCondition(requiredTerms)}
       order by score desc, distance
       limit ${MAX_STREET_COUNT}
     ) as street,

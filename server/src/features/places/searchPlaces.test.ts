@@ -34,6 +34,7 @@ it.each([
   ['45 bourke st vic', '45 Bourke Street, Melbourne VIC 3000'],
   ['3/45 Bourke St', `3/${BOURKE_STREET}`],
   ['Unit 5/88-92 Crown St', '5/88-92 Crown Street, Darlinghurst NSW 2010'],
+  ['90 cr', '90 Crown Street, Darlinghurst NSW 2010'],
   ['90 crown st', '90 Crown Street, Darlinghurst NSW 2010'],
   ['5 o’dea ave', "5 O'Dea Avenue, Zetland NSW 2017"],
   ['20 mc evoy st', '20 McEvoy Street, Waterloo NSW 2017'],

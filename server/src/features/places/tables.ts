@@ -21,6 +21,7 @@ export const streets = pgTable(
   },
   table => [
     index('streets_search_index').using('gin', table.searchVector),
+    index('streets_name_index').on(table.rankingText.op('text_pattern_ops')),
     index('streets_position_index').using('gist', sql`point(${table.lng}, ${table.lat})`),
   ],
 );

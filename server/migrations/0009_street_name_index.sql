@@ -1,0 +1,1 @@
+CREATE INDEX "streets_name_index" ON "streets" USING btree ("ranking_text" text_pattern_ops);
