@@ -64,8 +64,10 @@ function splitLine(points: Point[], isIncluded: (point: Point) => boolean): Poin
 /** Gives each suburb a grid with its own bearing, clipped to the land nearest to its centre. */
 export function generateLocalStreets(isBuildable: (point: Point) => boolean): LocalStreet[] {
   return SUBURBS.flatMap((suburb, suburbIndex) => {
-    const neighbours = SUBURBS.filter(
-      other => measureMetres(suburb.centre, other.centre) < 2.5 * GRID_RADIUS_METRES,
+    const measureGap = (other: Suburb): number => measureMetres(suburb.centre, other.centre);
+    // Nearest first, since those rule out most points.
+    const neighbours = SUBURBS.filter(other => measureGap(other) < 2.5 * GRID_RADIUS_METRES).sort(
+      (a, b) => measureGap(a) - measureGap(b),
     );
     function isInSuburb(point: Point): boolean {
       const distanceMetres = measureMetres(point, suburb.centre) - BORDER_OVERLAP_METRES;

@@ -4,6 +4,7 @@ export type Point = [lat: number, lng: number];
 
 const METRES_PER_DEGREE_OF_LATITUDE = 111_195;
 const METRES_PER_DEGREE_OF_LONGITUDE = 92_300;
+const BANDS_PER_DEGREE = 1000;
 
 /** Parses `856,215`, which is thousandths of a degree from 33° S and 151° E: -33.856, 151.215. */
 export function parsePoint(text: string): Point {
@@ -54,15 +55,28 @@ export function smoothRing(points: Point[]): Point[] {
   return cutCorners([...points, ...points.slice(0, 1)]);
 }
 
+function getLatitudeBand(lat: number): number {
+  return Math.floor(lat * BANDS_PER_DEGREE);
+}
+
+function groupEdgesByBand(ring: Point[]): Map<number, Segment[]> {
+  const edgesByBand = new Map<number, Segment[]>();
+  for (const edge of listSegments([...ring, ...ring.slice(0, 1)])) {
+    const bands = edge.map(([lat]) => getLatitudeBand(lat));
+    for (let band = Math.min(...bands); band <= Math.max(...bands); band++) {
+      edgesByBand.set(band, [...(edgesByBand.get(band) ?? []), edge]);
+    }
+  }
+  return edgesByBand;
+}
+
 /** Returns a function that tests whether a point is inside any of `rings`, by ray casting. */
 export function createAreaTest(rings: Point[][]): (point: Point) => boolean {
-  const edgeLists = rings.map(ring => listSegments([...ring, ...ring.slice(0, 1)]));
+  const ringEdges = rings.map(groupEdgesByBand);
   return ([lat, lng]) =>
-    edgeLists.some(edges => {
+    ringEdges.some(edgesByBand => {
       let isInside = false;
-      for (const edge of edges) {
-        const from = edge[0];
-        const to = edge[1];
+      for (const [from, to] of edgesByBand.get(getLatitudeBand(lat)) ?? []) {
         if (
           from[0] > lat !== to[0] > lat &&
           lng < from[1] + ((lat - from[0]) / (to[0] - from[0])) * (to[1] - from[1])
