@@ -79,3 +79,18 @@ test("a caller's booking on another day is found by phone number and deleted", a
 
   await expect(getVisibleText(page, 'Nothing matches')).toBeVisible();
 });
+
+test('a failure note survives dismissing its sheet by accident', async ({api, app, page}) => {
+  await startTransit(api, (await createBooking(api)).id);
+  await app.signIn();
+  await openTab(page, 'Bookings');
+  await getBookingCard(page).click();
+  await pressButton(page, 'Update status');
+  await page.getByRole('radio', {name: 'Failed'}).click();
+  await page.getByRole('textbox', {name: 'Note (optional)'}).fill('Gate locked');
+
+  await page.getByRole('button', {name: 'Dismiss'}).click({position: {x: 20, y: 20}});
+  await pressButton(page, 'Keep editing');
+
+  await expect(page.getByRole('textbox', {name: 'Note (optional)'})).toHaveValue('Gate locked');
+});

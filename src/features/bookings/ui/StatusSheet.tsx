@@ -1,6 +1,7 @@
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSheetDiscardGuard} from '@/shared/forms/useSheetDiscardGuard';
 import {Button} from '@/shared/ui/buttons/Button';
 import {ErrorNotice} from '@/shared/ui/feedback/ErrorNotice';
 import {Sheet} from '@/shared/ui/sheets/Sheet';
@@ -19,12 +20,12 @@ interface StatusSheetProps extends ActionSheetProps {
 export function StatusSheet({isSelection, onAssign, ...sheet}: StatusSheetProps): ReactElement {
   const {t} = useTranslation('bookings');
   const form = useStatusForm(sheet);
-  const {status} = form.draft;
+  const {status, failedNote} = form.draft;
+  const sheetControls = useSheetDiscardGuard(sheet, Boolean(failedNote?.trim()));
 
   return (
     <Sheet
-      isVisible={sheet.isVisible}
-      onClose={sheet.onClose}
+      {...sheetControls}
       icon={CircleDot}
       title={t('status.title')}
       subtitle={formatSubject(sheet.bookings)}
