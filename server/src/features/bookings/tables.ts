@@ -128,7 +128,10 @@ export const bookingEvents = pgTable(
     type: bookingEventType().notNull(),
     detail: jsonb().$type<BookingEventDetail>().notNull().default({}),
   },
-  table => [index('booking_events_booking_index').on(table.bookingId)],
+  table => [
+    index('booking_events_booking_index').on(table.bookingId),
+    index('booking_events_actor_index').on(table.actorId, table.type, table.bookingId),
+  ],
 );
 
 /**

@@ -1,0 +1,1 @@
+CREATE INDEX "booking_events_actor_index" ON "booking_events" USING btree ("actor_id","type","booking_id");
