@@ -23,6 +23,7 @@ type Measure = 'volumeM3' | 'weightKg';
 
 /** Cargo without a pickup stop is aboard from the start, and without a drop-off stop until the end. */
 function calculateRoutePeak(routeCargo: Cargo[], measure: Measure): number {
+  // Indexing by seq orders the changes without a sort. A stop without this cargo leaves a hole.
   const changesBySeq: (number | undefined)[] = [];
   for (const {pickupSeq, dropoffSeq, [measure]: amount} of routeCargo) {
     const loadingSeq = pickupSeq ?? 0;

@@ -44,7 +44,7 @@ export const bookingPageSchema = createListSchema(bookingSchema)
   .extend({statusCounts: statusCountsSchema})
   .meta({
     id: 'BookingPage',
-    description: `statusCounts follows every filter except status. If a search without a date has more than one page, it counts only the newest matches, at most ${MAX_COUNTED_MATCHES}.`,
+    description: `statusCounts follows every filter except status. For a search without a date, the counts are lower bounds if it has more than ${MAX_COUNTED_MATCHES} matches, or if its text is common among the newest bookings.`,
   });
 
 export type BookingFilters = z.output<typeof bookingFiltersSchema>;

@@ -1,20 +1,17 @@
-import {clamp} from 'es-toolkit';
 import type {Queryable} from '../../db/database.ts';
-import {MAX_COUNTED_MATCHES} from './listSchemas.ts';
 import {buildSearchCondition, parseReferencePrefix} from './searchCondition.ts';
 import {
-  countTextMatches,
+  estimateMatchCount,
   findReferenceIds,
   lookUpMatchIds,
   scanMatchIds,
   type SearchQuery,
 } from './searchQueries.ts';
 
-const SAMPLE_ROW_COUNT = 4000;
-/** Scanning this many rows takes about as long as the trigram lookup of a rare term. */
-const MAX_EXPECTED_ROW_COUNT = 25_000;
-/** The lookup of a more common term takes longer, so its scan may go further. */
-const ROW_LIMIT_PER_SAMPLE_MATCH = 4000;
+/** Reading more matches than this takes longer than a scan for one page of them. */
+const MAX_LOOKUP_MATCH_COUNT = 2000;
+/** A scan that has found no page after this many rows per estimated match gives way to the lookup. */
+const SCANNED_ROWS_PER_MATCH = 16;
 
 interface SearchMatches {
   /** The bookings of the requested page, and the one after it. */
@@ -23,16 +20,15 @@ interface SearchMatches {
 }
 
 /**
- * The trigram index is unordered, so a lookup reads every match. A term that is common in a sample
- * of the next rows fills its page sooner from a scan in list order.
+ * The trigram index is unordered, so a lookup reads every match. A common term fills its page
+ * sooner from a scan in list order.
  */
 async function findTextMatchIds(database: Queryable, query: SearchQuery): Promise<string[]> {
-  const sampleMatchCount = await countTextMatches(database, query, SAMPLE_ROW_COUNT);
-  const expectedRowCount = (SAMPLE_ROW_COUNT * query.limit) / sampleMatchCount;
-  if (expectedRowCount <= MAX_EXPECTED_ROW_COUNT) {
+  const matchCount = await estimateMatchCount(database, query);
+  if (matchCount > MAX_LOOKUP_MATCH_COUNT) {
     const ids = await scanMatchIds(database, query, {
-      rowLimit: sampleMatchCount * ROW_LIMIT_PER_SAMPLE_MATCH,
-      matchLimit: clamp(sampleMatchCount, query.limit + 1, MAX_COUNTED_MATCHES),
+      rowLimit: matchCount * SCANNED_ROWS_PER_MATCH,
+      matchLimit: query.limit + 1,
     });
     if (ids.length > query.limit) {
       return ids;
@@ -64,7 +60,7 @@ export async function searchBookings(
     findMatchIds(database, query),
     query.status || query.cursor
       ? findMatchIds(database, {...query, status: undefined, cursor: undefined})
-      : undefined,
+      : [],
   ]);
-  return {pageIds: matchIds.slice(0, query.limit + 1), countedIds: unfilteredIds ?? matchIds};
+  return {pageIds: matchIds.slice(0, query.limit + 1), countedIds: [...matchIds, ...unfilteredIds]};
 }

@@ -32,7 +32,10 @@ function buildWordCondition(word: string, isLastWord: boolean): SQL {
   return sql`${bookingSearch.searchText} like (${prefix} || to_search_words(${word}) || ${suffix})`;
 }
 
-/** The index reads every row of each trigram, so it gets only enough words, and none such as Street or NSW. */
+/**
+ * Returns the words for the trigram index, which reads every row of each trigram: the first two, then
+ * more until they are selective. A later street type or state is skipped, because most rows have it.
+ */
 function pickIndexedWords(words: string[]): string[] {
   const indexedWords = words.slice(0, MIN_INDEXED_WORD_COUNT);
   for (const word of words.slice(MIN_INDEXED_WORD_COUNT)) {

@@ -15,6 +15,7 @@ interface ScanLimits {
   matchLimit: number | null;
 }
 
+const SAMPLE_ROW_COUNT = 4000;
 /** The length of `RB-` and one digit, as in `booking_search_ref_start_index`. */
 const REF_START_LENGTH = 4;
 
@@ -54,17 +55,18 @@ async function selectIds(database: Queryable, statement: SQL): Promise<string[]>
   return rows.map(row => row.booking_id);
 }
 
-/** Counts the matches of `query.q`, without the filters, among the next `rowLimit` rows. */
-export async function countTextMatches(
-  database: Queryable,
-  query: SearchQuery,
-  rowLimit: number,
-): Promise<number> {
+/** Extrapolates the matches of `query.q`, without the filters, from the next rows to the whole table. */
+export async function estimateMatchCount(database: Queryable, query: SearchQuery): Promise<number> {
   const rows = await database
-    .select({matchCount: count()})
-    .from(buildNextRows(query, rowLimit))
+    .select({
+      sampleMatchCount: count(),
+      // PostgreSQL's estimate, which is -1 until the table is first analysed.
+      tableRowCount: sql<number>`(select reltuples from pg_class where oid = 'booking_search'::regclass)`,
+    })
+    .from(buildNextRows(query, SAMPLE_ROW_COUNT))
     .where(buildSearchCondition(query.q));
-  return getFirstRow(rows).matchCount;
+  const {sampleMatchCount, tableRowCount} = getFirstRow(rows);
+  return Math.round(sampleMatchCount * Math.max(1, tableRowCount / SAMPLE_ROW_COUNT));
 }
 
 /** Tests rows in list order, until either limit is reached. */

@@ -10,7 +10,7 @@ import {vehicles} from '../vehicles/tables.ts';
 import {hasMember} from './membership.ts';
 import {contactColumns, isParticipantOnline} from './participants.ts';
 import type {Conversation, ParticipantQuery, UnreadTotals} from './schemas.ts';
-import {buildSearchCondition} from './searchCondition.ts';
+import {resolveNameCondition} from './resolveNameCondition.ts';
 import {conversations, messages, participants, unreadCounts} from './tables.ts';
 
 const sortKeySchema = z.tuple([instantInputSchema, idSchema]);
@@ -94,7 +94,7 @@ export async function listConversations(
   const condition = and(
     isNotNull(conversations.lastMessageAt),
     participantType && eq(conversations.participantType, participantType),
-    q ? await buildSearchCondition(dependencies.database, staffId, q) : undefined,
+    q ? await resolveNameCondition(dependencies.database, staffId, q) : undefined,
     cursor
       ? sql`(${conversations.lastMessageAt}, ${conversations.id}) < ${decodeCursor(cursor, sortKeySchema)}`
       : undefined,

@@ -13,13 +13,17 @@ const APPROXIMATE_PENALTY_DEGREES = 0.3;
 
 type AddressRow = {streetLabel: string; lat: number; lng: number; isExact: boolean};
 
-/** Two letters alone start a word of thousands of streets and suburbs, so they match only the start of a street's name. */
-function buildMatchCondition(requiredTerms: SearchTerm[]): SQL {
-  const text = requiredTerms.map(term => term.word).join(' ');
+/**
+ * Two letters alone start a word of thousands of streets and suburbs, so they match only the start
+ * of a street's name, unless they are an abbreviation such as Mt.
+ */
+function buildMatchCondition(terms: SearchTerm[]): SQL {
+  const text = terms.map(term => term.word).join(' ');
   if (text.length === 2 && listFullWords(text).length === 0) {
     return sql`ranking_text like ${`[${text}%`}`;
   }
-  const textQuery = requiredTerms
+  const textQuery = terms
+    .filter(term => term.isRequired)
     .map(({word, corrections}) => `(${[`${word}:*`, ...corrections].join(' | ')})`)
     .join(' & ');
   return sql`search_vector @@ ${textQuery}::tsquery`;
@@ -65,8 +69,7 @@ export async function findAddresses(
   terms: SearchTerm[],
   origin: Coordinates,
 ): Promise<Address[]> {
-  const requiredTerms = terms.filter(term => term.isRequired);
-  if (requiredTerms.length === 0) {
+  if (!terms.some(term => term.isRequired)) {
     return [];
   }
   const typedLabel = numberLabel.toUpperCase();
@@ -78,7 +81,7 @@ export async function findAddresses(
       select id, label, lat, lng, ${buildScore(terms)} as score,
         point(lng, lat) <-> point(${origin.lng}, ${origin.lat}) as distance
       from streets
-      where ${buildMatchCondition(requiredTerms)}
+      where ${buildMatchCondition(terms)}
       order by score desc, distance
       limit ${MAX_STREET_COUNT}
     ) as street,

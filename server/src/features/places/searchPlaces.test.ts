@@ -34,7 +34,8 @@ it.each([
   ['45 bourke st vic', '45 Bourke Street, Melbourne VIC 3000'],
   ['3/45 Bourke St', `3/${BOURKE_STREET}`],
   ['Unit 5/88-92 Crown St', '5/88-92 Crown Street, Darlinghurst NSW 2010'],
-  ['90 cr', '90 Crown Street, Darlinghurst NSW 2010'],
+  ['4 fi', '4 First Parade, Mount Druitt NSW 2770'],
+  ['5 ze ave', "5 O'Dea Avenue, Zetland NSW 2017"],
   ['90 crown st', '90 Crown Street, Darlinghurst NSW 2010'],
   ['5 o’dea ave', "5 O'Dea Avenue, Zetland NSW 2017"],
   ['20 mc evoy st', '20 McEvoy Street, Waterloo NSW 2017'],
@@ -43,6 +44,10 @@ it.each([
   const [address] = await searchAddresses(q);
 
   expect(address).toMatchObject({text: expectedText, isApproximate: false});
+});
+
+it('does not match two letters alone against a suburb', async () => {
+  expect(await searchAddresses('5 ze')).toEqual([]);
 });
 
 it('ranks equal matches by distance from the depot', async () => {

@@ -9,7 +9,7 @@ import {recomputeRoute} from './recomputeRoute.ts';
 import {getRouteLegsOrEstimates, limitRoutingTime, requireRouteLegs} from './routeLegs.ts';
 import {getPathPoints, type RoutePlan} from './routePlan.ts';
 import {assertValidStops} from './routeRules.ts';
-import {saveRoute} from './saveRoutes.ts';
+import {saveRoute} from './saveRoute.ts';
 import type {Route} from './schemas.ts';
 
 interface CommitOptions {

@@ -5,7 +5,7 @@ import type {LegDependencies} from '../travel-times/getLegs.ts';
 import {enqueueRouteMatrices} from './enqueueRouteMatrices.ts';
 import {listRouteLegsOrEstimates} from './routeLegs.ts';
 import type {RoutePlan} from './routePlan.ts';
-import {saveRoutes} from './saveRoutes.ts';
+import {writeRouteRows} from './saveRoute.ts';
 
 export type RouteDependencies = Pick<Dependencies, 'clock' | 'jobQueue'> &
   Pick<LegDependencies, 'routingEngine'>;
@@ -14,7 +14,7 @@ export type RouteDependencies = Pick<Dependencies, 'clock' | 'jobQueue'> &
  * Saves `plans` even if routing fails. `repairRoutes` later replaces each estimated leg. The query
  * count does not depend on the number of plans.
  */
-export async function recomputeRoutes(
+export async function recomputeRoutePaths(
   transaction: Transaction,
   dependencies: RouteDependencies,
   plans: RoutePlan[],
@@ -23,7 +23,7 @@ export async function recomputeRoutes(
   for (const avoidTolls of new Set(plans.map(plan => plan.avoidTolls))) {
     const group = plans.filter(plan => plan.avoidTolls === avoidTolls);
     const legLists = await listRouteLegsOrEstimates(legDependencies, group, {avoidTolls});
-    await saveRoutes(
+    await writeRouteRows(
       transaction,
       zipWith(group, legLists, (plan, legs) => ({plan, legs})),
     );
@@ -36,6 +36,6 @@ export async function recomputeRoute(
   dependencies: RouteDependencies,
   plan: RoutePlan,
 ): Promise<void> {
-  await recomputeRoutes(transaction, dependencies, [plan]);
+  await recomputeRoutePaths(transaction, dependencies, [plan]);
   await enqueueRouteMatrices(transaction, dependencies, [plan]);
 }

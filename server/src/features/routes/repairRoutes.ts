@@ -4,7 +4,7 @@ import type {Dependencies} from '../../dependencies.ts';
 import {toBusinessDate} from '../../lib/businessTime.ts';
 import {loadRoutes} from './loadRoutes.ts';
 import {getRouteLegsOrEstimates} from './routeLegs.ts';
-import {saveRoute} from './saveRoutes.ts';
+import {saveRoute} from './saveRoute.ts';
 import {routes} from './tables.ts';
 
 /** Recomputes the routes from today on that have an estimated leg. */

@@ -5,7 +5,7 @@ import {isSamePoint} from '../travel-times/pointKey.ts';
 import {applyBookingChanges} from './applyBookingChanges.ts';
 import {enqueueRouteMatrices} from './enqueueRouteMatrices.ts';
 import {loadRoutes} from './loadRoutes.ts';
-import {recomputeRoutes, type RouteDependencies} from './recomputeRoute.ts';
+import {recomputeRoutePaths, type RouteDependencies} from './recomputeRoute.ts';
 import {limitRoutingTime} from './routeLegs.ts';
 import {getStopBookings, type RoutePlan} from './routePlan.ts';
 import {hasOutdatedEtas} from './scheduleStops.ts';
@@ -55,7 +55,7 @@ async function updateRoutesOfBookings(
     removedBookingIds.push(...removedBookings.map(booking => booking.id));
   }
   const routingEngine = limitRoutingTime(dependencies.routingEngine);
-  await recomputeRoutes(transaction, {...dependencies, routingEngine}, changedPlans);
+  await recomputeRoutePaths(transaction, {...dependencies, routingEngine}, changedPlans);
   await enqueueRouteMatrices(transaction, dependencies, movedPlans);
   return {removedBookingIds};
 }

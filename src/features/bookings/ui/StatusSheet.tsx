@@ -21,7 +21,9 @@ export function StatusSheet({isSelection, onAssign, ...sheet}: StatusSheetProps)
   const {t} = useTranslation('bookings');
   const form = useStatusForm(sheet);
   const {status, failedNote} = form.draft;
-  const sheetControls = useSheetDiscardGuard(sheet, Boolean(failedNote?.trim()));
+  const hasUnsentNote =
+    status === 'failed' && Boolean(failedNote?.trim()) && !form.mutation.isPending;
+  const sheetControls = useSheetDiscardGuard(sheet, hasUnsentNote);
 
   return (
     <Sheet

@@ -90,7 +90,7 @@ async function replaceStops(transaction: Transaction, routedPlans: RoutedPlan[])
 }
 
 /** Writes each plan with everything derived from its legs. */
-export async function saveRoutes(
+export async function writeRouteRows(
   transaction: Transaction,
   routedPlans: RoutedPlan[],
 ): Promise<void> {
@@ -104,6 +104,6 @@ export async function saveRoute(
   dependencies: Pick<Dependencies, 'clock' | 'jobQueue'>,
   routedPlan: RoutedPlan,
 ): Promise<void> {
-  await saveRoutes(transaction, [routedPlan]);
+  await writeRouteRows(transaction, [routedPlan]);
   await enqueueRouteMatrices(transaction, dependencies, [routedPlan.plan]);
 }

@@ -10,7 +10,7 @@ const MAX_RARE_NAME_MATCHES = 2000;
  * Matches the conversations whose other member's name contains `text`, in a query that joins that
  * member. A rare name is looked up by id. A common one fills a page from the most recent conversations.
  */
-export async function buildSearchCondition(
+export async function resolveNameCondition(
   database: Queryable,
   staffId: string,
   text: string,
