@@ -1,4 +1,5 @@
 import {inArray, sql} from 'drizzle-orm';
+import {chunk} from 'es-toolkit';
 import type {Database, Transaction} from '../../db/database.ts';
 import {lockAssignments} from '../../db/lockAssignments.ts';
 import type {Dependencies} from '../../dependencies.ts';
@@ -11,6 +12,8 @@ import {predictArrivals, type Prediction} from './predictArrivals.ts';
 
 /** Every write makes the phones refetch, so a smaller movement is not stored. */
 const MIN_ETA_CHANGE_MS = 2 * 60_000;
+/** Bounds how long a dispatcher's write waits for the assignment lock. */
+const ROUTES_PER_TRANSACTION = 20;
 
 interface RouteForecast {
   routeUpdatedAt: Date;
@@ -60,7 +63,7 @@ async function saveForecasts(
   });
 }
 
-/** Predicts the remaining arrivals of the routes that are due, and stores them in one transaction. */
+/** Predicts the remaining arrivals of the routes that are due, and stores them. */
 export async function refreshLiveEtas({
   database,
   clock,
@@ -79,7 +82,7 @@ export async function refreshLiveEtas({
       forecastsByRouteId.set(route.id, {routeUpdatedAt: route.updatedAt, predictions});
     }
   }
-  if (forecastsByRouteId.size > 0) {
-    await saveForecasts(database, forecastsByRouteId);
+  for (const entries of chunk([...forecastsByRouteId], ROUTES_PER_TRANSACTION)) {
+    await saveForecasts(database, new Map(entries));
   }
 }
