@@ -38,7 +38,8 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     // JIT compilation takes longer than any of these queries.
     // The default random_page_cost models a hard disk, and makes the planner scan whole tables.
-    options: '-c jit=off -c random_page_cost=1.1',
+    // With the default work_mem, a year's capacity report spills to disk.
+    options: '-c jit=off -c random_page_cost=1.1 -c work_mem=32MB',
   });
   // Without these listeners, losing a connection ends the process.
   pool.on('error', error => logger.debug({err: error}, 'Idle database connection discarded'));

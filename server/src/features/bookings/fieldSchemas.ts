@@ -17,12 +17,14 @@ export const FAILED_REASONS = [
   'other',
 ] as const;
 
+export const TIMELINESS_CLASSES = ['early', 'on_time', 'late'] as const;
+
 export const bookingKindSchema = z.enum(BOOKING_KINDS).meta({id: 'BookingKind'});
 export const jobTypeSchema = z.enum(JOB_TYPES).meta({id: 'JobType'});
 export const paymentTypeSchema = z.enum(PAYMENT_TYPES).meta({id: 'PaymentType'});
 export const bookingStatusSchema = z.enum(BOOKING_STATUSES).meta({id: 'BookingStatus'});
 export const failedReasonSchema = z.enum(FAILED_REASONS).meta({id: 'FailedReason'});
-export const timelinessSchema = z.enum(['early', 'on_time', 'late']).meta({id: 'Timeliness'});
+export const timelinessSchema = z.enum(TIMELINESS_CLASSES).meta({id: 'Timeliness'});
 
 export const statusCountsSchema = z
   .object({
@@ -48,4 +50,3 @@ export type BookingStatus = z.output<typeof bookingStatusSchema>;
 export type JobType = z.output<typeof jobTypeSchema>;
 export type JobItem = z.output<typeof jobItemSchema>;
 export type StatusCounts = z.output<typeof statusCountsSchema>;
-export type Timeliness = z.output<typeof timelinessSchema>;

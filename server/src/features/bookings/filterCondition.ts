@@ -2,7 +2,6 @@ import {and, eq, gte, inArray, lte, sql, type SQL} from 'drizzle-orm';
 import {routeStops} from '../routes/tables.ts';
 import type {BookingFilters} from './listSchemas.ts';
 import {bookingEvents, bookings} from './tables.ts';
-import {bookingTimeliness} from './timeliness.ts';
 
 const hasStop = sql`exists (select from ${routeStops} where ${routeStops.bookingId} = ${bookings.id})`;
 
@@ -38,7 +37,7 @@ export function buildFilterCondition(filters: BookingFilters): SQL | undefined {
     buildIfSet(filters.kind, kind => eq(bookings.kind, kind)),
     buildIfSet(filters.customerId, id => eq(bookings.customerId, id)),
     buildIfSet(filters.failedReason, reason => eq(bookings.failedReason, reason)),
-    buildIfSet(filters.timeliness, timeliness => eq(bookingTimeliness, timeliness)),
+    buildIfSet(filters.timeliness, timeliness => eq(bookings.timeliness, timeliness)),
     buildIfSet(filters.feedbackRating, rating => eq(bookings.feedbackRating, rating)),
     buildIfSet(filters.isUnrouted, isUnrouted => (isUnrouted ? sql`not ${hasStop}` : hasStop)),
     buildEventCondition(filters),

@@ -9,7 +9,6 @@ import {vehicles} from '../vehicles/tables.ts';
 import type {Booking} from './schemas.ts';
 import {ALLOWED_STATUSES} from './statusTransitions.ts';
 import {bookings} from './tables.ts';
-import {bookingTimeliness} from './timeliness.ts';
 
 /** Prepared, because building and planning this statement takes longer than running it. */
 const getBookingStatement = memoizeByDatabase((database: Queryable) => {
@@ -25,7 +24,6 @@ const getBookingStatement = memoizeByDatabase((database: Queryable) => {
   return database
     .select({
       ...getTableColumns(bookings),
-      timeliness: bookingTimeliness,
       customer: getTableColumns(customers),
       driver: {id: drivers.id, name: drivers.name, phone: drivers.phone, active: drivers.active},
       vehicle: {id: vehicles.id, rego: vehicles.rego},

@@ -17,6 +17,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import {instantColumn, recordColumns, timeColumn} from '../../db/columns.ts';
 import type {Address} from '../../http/schemas.ts';
+import {BUSINESS_TIME_ZONE} from '../../lib/businessTime.ts';
 import {customers} from '../customers/tables.ts';
 import {drivers} from '../drivers/tables.ts';
 import {staffUsers} from '../staff/tables.ts';
@@ -28,6 +29,7 @@ import {
   FAILED_REASONS,
   JOB_TYPES,
   PAYMENT_TYPES,
+  TIMELINESS_CLASSES,
   type JobItem,
 } from './fieldSchemas.ts';
 
@@ -36,8 +38,11 @@ export const bookingStatus = pgEnum('booking_status', BOOKING_STATUSES);
 export const jobType = pgEnum('job_type', JOB_TYPES);
 export const paymentType = pgEnum('payment_type', PAYMENT_TYPES);
 export const failedReason = pgEnum('failed_reason', FAILED_REASONS);
+export const timeliness = pgEnum('timeliness', TIMELINESS_CLASSES);
 export const bookingEventType = pgEnum('booking_event_type', BOOKING_EVENT_TYPES);
 export const bookingRefSequence = pgSequence('booking_ref_sequence', {startWith: 10_001});
+
+const localDeliveredAt = sql.raw(`delivered_at at time zone '${BUSINESS_TIME_ZONE}'`);
 
 export const bookings = pgTable(
   'bookings',
@@ -76,6 +81,13 @@ export const bookings = pgTable(
     windowStart: timeColumn().notNull(),
     windowEnd: timeColumn().notNull(),
     deliveredAt: instantColumn(),
+    /** Null unless the booking is delivered. The window's boundaries are on time. */
+    timeliness: timeliness().generatedAlwaysAs(sql`case
+      when status <> 'delivered' then null
+      when ${localDeliveredAt} < delivery_date + window_start then 'early'::timeliness
+      when ${localDeliveredAt} > delivery_date + window_end then 'late'
+      else 'on_time'
+    end`),
     feedbackRating: smallint(),
     notes: text(),
     contactName: text(),
@@ -85,6 +97,9 @@ export const bookings = pgTable(
   table => [
     index('bookings_day_index').on(table.deliveryDate, table.windowStart, table.ref),
     index('bookings_day_status_index').on(table.deliveryDate, table.status, table.kind),
+    index('bookings_failure_index')
+      .on(table.deliveryDate, table.failedReason, table.driverId)
+      .where(sql`${table.status} = 'failed'`),
     index('bookings_customer_index').on(table.customerId, table.deliveryDate),
     index('bookings_driver_index').on(table.driverId, table.deliveryDate),
     index('bookings_vehicle_index').on(table.vehicleId, table.deliveryDate),

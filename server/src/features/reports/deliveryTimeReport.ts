@@ -1,7 +1,6 @@
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 import {z} from 'zod';
 import {bookings} from '../bookings/tables.ts';
-import {bookingTimeliness} from '../bookings/timeliness.ts';
 import {aggregateMeasures} from './aggregateMeasures.ts';
 import {defineReport, type SheetColumns} from './defineReport.ts';
 import {countWhere, isInRange} from './measures.ts';
@@ -26,18 +25,13 @@ export const deliveryTimeReport = defineReport({
   }),
   async load(database, range) {
     const {totals, groups} = await aggregateMeasures(database, {
-      // OFFSET 0 keeps the planner from repeating the time zone conversion in each measure.
-      source: sql`(
-        select ${bookings.driverId}, ${bookings.deliveryDate}, ${bookingTimeliness} as timeliness
-        from ${bookings}
-        where ${and(isInRange(range), eq(bookings.status, 'delivered'))}
-        offset 0
-      ) as deliveries`,
-      groupings: {drivers: sql`driver_id`, days: sql`delivery_date`},
+      source: bookings,
+      where: and(isInRange(range), eq(bookings.status, 'delivered')),
+      groupings: {drivers: bookings.driverId, days: bookings.deliveryDate},
       measures: {
-        early: countWhere(sql`timeliness = 'early'`),
-        onTime: countWhere(sql`timeliness = 'on_time'`),
-        late: countWhere(sql`timeliness = 'late'`),
+        early: countWhere(eq(bookings.timeliness, 'early')),
+        onTime: countWhere(eq(bookings.timeliness, 'on_time')),
+        late: countWhere(eq(bookings.timeliness, 'late')),
       },
     });
     return {

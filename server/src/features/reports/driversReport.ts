@@ -1,7 +1,6 @@
 import {and, count, eq, isNotNull, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import {bookings} from '../bookings/tables.ts';
-import {bookingTimeliness} from '../bookings/timeliness.ts';
 import {aggregateMeasures} from './aggregateMeasures.ts';
 import {defineReport, type SheetColumns} from './defineReport.ts';
 import {calculateRatio, countStatus, countWhere, isInRange} from './measures.ts';
@@ -42,7 +41,7 @@ export const driversReport = defineReport({
         delivered: countStatus('delivered'),
         failed: countStatus('failed'),
         onTimeRate: calculateRatio(
-          countWhere(eq(bookingTimeliness, 'on_time')),
+          countWhere(eq(bookings.timeliness, 'on_time')),
           countStatus('delivered'),
         ),
         rating: sql<number | null>`avg(${bookings.feedbackRating})`,
