@@ -24,6 +24,11 @@ textarea {
   field-sizing: content;
 }
 
+/* A browser scrolls a hidden overflow to reveal a control, which would shift an opening sheet. */
+[style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 /* A list with no height mounts every row, so a covered screen keeps its size. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
