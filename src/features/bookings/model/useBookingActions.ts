@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import type {Booking, BulkResult} from '@/shared/api/generated/api.schemas';
-import {hideToast, showToast} from '@/shared/ui/feedback/toastStore';
+import {showToast} from '@/shared/ui/feedback/toastStore';
 import {describeSuccess} from './describeResult';
 
 export type ActionName = 'assign' | 'unassign' | 'status' | 'reschedule';
@@ -29,7 +29,6 @@ export function useBookingActions(onCompleted?: () => void): BookingActions {
   const [result, setResult] = useState<BulkResult | null>(null);
 
   function startAction(name: ActionName, bookings: Booking[]): void {
-    hideToast();
     setTarget({key: (target?.key ?? 0) + 1, bookings});
     setVisibleSheet(name);
   }

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {isFinalStatus} from '@/entities/booking/bookingStatus';
 import type {Booking} from '@/shared/api/generated/api.schemas';
 import {useAppNavigation} from '@/shared/navigation/paramLists';
@@ -17,6 +18,7 @@ export function DetailFooter({booking, onUpdateStatus}: DetailFooterProps): Reac
   return (
     <Columns weights={[8, 7]}>
       <Button
+        style={styles.button}
         variant="secondary"
         label={t('detail.chat')}
         onPress={() =>
@@ -28,12 +30,18 @@ export function DetailFooter({booking, onUpdateStatus}: DetailFooterProps): Reac
       />
       {isFinalStatus(booking.status) ? (
         <Button
+          style={styles.button}
           label={t('detail.bookAgain')}
           onPress={() => navigation.navigate('NewBooking', {sourceBookingId: booking.id})}
         />
       ) : (
-        <Button label={t('status.title')} onPress={onUpdateStatus} />
+        <Button style={styles.button} label={t('status.title')} onPress={onUpdateStatus} />
       )}
     </Columns>
   );
 }
+
+const styles = StyleSheet.create({
+  // Equal heights when only one label wraps.
+  button: {flexGrow: 1},
+});

@@ -29,14 +29,16 @@ export function SummaryCard({booking}: {booking: Booking}): ReactElement {
   return (
     <Card>
       <View style={styles.heading}>
-        <View style={styles.title}>
-          <AppText variant="screenTitle">{booking.customer.name}</AppText>
-          <AppText color="textSecondary">
-            {formatBookingDate(booking.deliveryDate)},{' '}
-            {formatWindow(booking.windowStart, booking.windowEnd)}
+        <View style={styles.titleRow}>
+          <AppText variant="screenTitle" style={styles.title}>
+            {booking.customer.name}
           </AppText>
+          <StatusPill status={booking.status} />
         </View>
-        <StatusPill status={booking.status} />
+        <AppText color="textSecondary">
+          {formatBookingDate(booking.deliveryDate)},{' '}
+          {formatWindow(booking.windowStart, booking.windowEnd)}
+        </AppText>
       </View>
       {progress && <Notice {...progress} />}
       <View>
@@ -57,7 +59,8 @@ export function SummaryCard({booking}: {booking: Booking}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: {flexDirection: 'row', alignItems: 'flex-start', gap: 8},
-  title: {flex: 1, gap: 2},
+  heading: {gap: 2},
+  titleRow: {flexDirection: 'row', alignItems: 'flex-start', gap: 8},
+  title: {flex: 1},
   metrics: {flexDirection: 'row', gap: 12},
 });

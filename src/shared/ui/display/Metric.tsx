@@ -16,7 +16,7 @@ export function Metric({value, label, tone}: MetricProps): ReactElement {
       <AppText variant="cardTitle" tone={tone}>
         {value}
       </AppText>
-      <AppText variant="caption" color="textSecondary">
+      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.15}>
         {label}
       </AppText>
     </View>

@@ -4,6 +4,7 @@ import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ScrollView} from 'react-native-gesture-handler';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {hideToast} from '../feedback/toastStore';
 import {IsInSheetContext} from './IsInSheetContext';
 import {SheetBackdrop} from './SheetBackdrop';
 import {SheetHeader, type SheetHeaderProps} from './SheetHeader';
@@ -38,6 +39,9 @@ export function SheetPanel({
   const maxHeight = useWindowDimensions().height - insets.top - TOP_CLEARANCE - keyboardHeight;
   const [height, setHeight] = useState(0);
   const bottomSheet = useRef<BottomSheet>(null);
+
+  // An earlier toast would cover the sheet's content.
+  useEffect(hideToast, []);
 
   useEffect(() => {
     Keyboard.dismiss();
