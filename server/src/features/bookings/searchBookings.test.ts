@@ -76,6 +76,13 @@ it('matches a street number in full', async () => {
   expect(await fetchBookingIds({q: '4 North St'})).toEqual([booking.id]);
 });
 
+it('does not match the end of a longer street number', async () => {
+  const booking = await insertBooking({dropoffAddress: buildAddress(45)});
+  await insertBooking({dropoffAddress: buildAddress(145)});
+
+  expect(await fetchBookingIds({q: '45 North St'})).toEqual([booking.id]);
+});
+
 it('does not match the warehouse address', async () => {
   await insertBooking({useWarehouse: true});
 

@@ -1,4 +1,5 @@
 import type {Queryable} from '../../db/database.ts';
+import {MAX_COUNTED_MATCHES} from './listSchemas.ts';
 import {buildSearchCondition, parseReferencePrefix} from './searchCondition.ts';
 import {
   estimateMatchCount,
@@ -52,6 +53,11 @@ function findMatchIds(database: Queryable, query: SearchQuery): Promise<string[]
   return findTextMatchIds(database, query);
 }
 
+/** Beyond MAX_COUNTED_MATCHES the counts are incomplete anyway, so only one page is read for them. */
+function limitCountedIds(ids: string[], {date, limit}: SearchQuery): string[] {
+  return date || ids.length <= MAX_COUNTED_MATCHES ? ids : ids.slice(0, limit + 1);
+}
+
 export async function searchBookings(
   database: Queryable,
   query: SearchQuery,
@@ -62,5 +68,8 @@ export async function searchBookings(
       ? findMatchIds(database, {...query, status: undefined, cursor: undefined})
       : [],
   ]);
-  return {pageIds: matchIds.slice(0, query.limit + 1), countedIds: [...matchIds, ...unfilteredIds]};
+  return {
+    pageIds: matchIds.slice(0, query.limit + 1),
+    countedIds: [matchIds, unfilteredIds].flatMap(ids => limitCountedIds(ids, query)),
+  };
 }

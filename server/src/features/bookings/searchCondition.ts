@@ -22,6 +22,11 @@ function getSearchDigits(text: string): string | null {
     : null;
 }
 
+/** The planner uses no index for an IS TRUE test. */
+function hideFromIndex(condition: SQL | undefined): SQL {
+  return sql`(${condition}) is true`;
+}
+
 /**
  * A word matches anywhere. A number, or a word too short to have a trigram of its own, matches only
  * the start of a word, and a number that other words follow matches only the whole number.
@@ -29,7 +34,13 @@ function getSearchDigits(text: string): string | null {
 function buildWordCondition(word: string, isLastWord: boolean): SQL {
   const prefix = /^\d/.test(word) || word.length < TRIGRAM_LENGTH ? '% ' : '%';
   const suffix = /\d$/.test(word) && !isLastWord ? ' %' : '%';
-  return sql`${bookingSearch.searchText} like (${prefix} || to_search_words(${word}) || ${suffix})`;
+  const buildLike = (start: string): SQL =>
+    sql`${bookingSearch.searchText} like (${start} || to_search_words(${word}) || ${suffix})`;
+  // Most rows have a word that starts with 0, 2 or 6, so the index skips the start of a longer number.
+  const isLongerNumber = /^\d{3}/.test(word) || (/^\d{2}$/.test(word) && !isLastWord);
+  return isLongerNumber
+    ? sql`(${buildLike('%')} and ${hideFromIndex(buildLike(prefix))})`
+    : buildLike(prefix);
 }
 
 /**
@@ -63,8 +74,7 @@ export function buildSearchCondition(searchText: string): SQL {
         buildWordCondition(spelling, index === words.length - 1),
       ),
     );
-    // IS TRUE keeps a condition from using the index.
-    return indexedWords.includes(word) ? condition : sql`(${condition}) is true`;
+    return indexedWords.includes(word) ? condition : hideFromIndex(condition);
   });
   return and(...conditions) ?? sql`false`;
 }

@@ -102,7 +102,7 @@ export function lookUpMatchIds(
         offset 0
       ) as ${bookingSearch}
       order by ${buildOrder(query)}
-      limit ${query.date ? null : MAX_COUNTED_MATCHES}`,
+      limit ${query.date ? null : MAX_COUNTED_MATCHES + 1}`,
   );
 }
 
@@ -122,6 +122,6 @@ export function findReferenceIds(
       select booking_id from ${bookingSearch}
       where ${and(hasPrefix, buildRangeCondition(query), buildBookingCondition(query))}
       order by ${buildOrder(query)}
-      limit ${query.date ? null : MAX_COUNTED_MATCHES}`,
+      limit ${query.date ? null : MAX_COUNTED_MATCHES + 1}`,
   );
 }
