@@ -12,14 +12,16 @@ export function buildIfSet<Value>(
   return value === undefined ? undefined : build(value);
 }
 
-function buildEventCondition({actorId, eventType}: BookingFilters): SQL | undefined {
+function buildEventCondition({actorId, eventType, date}: BookingFilters): SQL | undefined {
   const condition = and(
     buildIfSet(actorId, id => eq(bookingEvents.actorId, id)),
     buildIfSet(eventType, type => eq(bookingEvents.type, type)),
   );
+  // A day has fewer events than an actor has, and OFFSET 0 makes the planner start from the day.
+  const offset = date ? sql`offset 0` : sql``;
   return (
     condition &&
-    sql`exists (select from ${bookingEvents} where ${bookingEvents.bookingId} = ${bookings.id} and ${condition})`
+    sql`exists (select from ${bookingEvents} where ${bookingEvents.bookingId} = ${bookings.id} and ${condition} ${offset})`
   );
 }
 

@@ -1,4 +1,4 @@
-import {count} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 import {z} from 'zod';
 import {bookings} from '../bookings/tables.ts';
 import {aggregateMeasures} from './aggregateMeasures.ts';
@@ -23,15 +23,20 @@ export const bookingsReport = defineReport({
   }),
   async load(database, range) {
     const {totals, groups} = await aggregateMeasures(database, {
-      source: bookings,
-      where: isInRange(range),
+      // PostgreSQL runs this grouping in parallel, which it cannot do with grouping sets.
+      source: sql`(
+        select status, job_type, payment_type, kind, count(*) as booking_count
+        from ${bookings}
+        where ${isInRange(range)}
+        group by status, job_type, payment_type, kind
+      ) as ${bookings}`,
       groupings: {
         rows: bookings.status,
         jobTypes: bookings.jobType,
         paymentTypes: bookings.paymentType,
         kinds: bookings.kind,
       },
-      measures: {bookingCount: count()},
+      measures: {bookingCount: sql<number>`coalesce(sum(booking_count), 0)`},
     });
     return {totals, ...groups};
   },

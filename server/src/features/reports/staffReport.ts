@@ -1,7 +1,7 @@
-import {between, sql} from 'drizzle-orm';
+import {between, sum} from 'drizzle-orm';
+import {mapValues, sumBy} from 'es-toolkit';
 import {z} from 'zod';
 import {staffUsers} from '../staff/tables.ts';
-import {aggregateMeasures} from './aggregateMeasures.ts';
 import {defineReport, type SheetColumns} from './defineReport.ts';
 import {countWhere} from './measures.ts';
 import {labelRows} from './reportRows.ts';
@@ -31,22 +31,27 @@ export const staffReport = defineReport({
   access: ['admin'],
   schema: z.object({totals: measuresSchema, rows: createRowsSchema(measuresSchema)}),
   async load(database, range) {
-    const {totals, groups} = await aggregateMeasures(database, {
-      source: staffActions,
-      where: between(staffActions.deliveryDate, range.from, range.to),
-      groupings: {staff: staffActions.staffId},
-      measures: {
-        created: countWhere(staffActions.hasCreated),
-        edited: countWhere(staffActions.hasEdited),
-        assigned: countWhere(staffActions.hasAssigned),
-        smsSent: sql<number>`coalesce(sum(${staffActions.sentSmsCount}), 0)`,
-        overrides: countWhere(staffActions.hasOverridden),
-      },
-    });
+    // A plain GROUP BY, which PostgreSQL runs in parallel, unlike the grouping sets of `aggregateMeasures`.
+    const rows = await database
+      .select({
+        key: staffActions.staffId,
+        label: staffActions.staffId,
+        created: countWhere(staffActions.hasCreated).mapWith(Number),
+        edited: countWhere(staffActions.hasEdited).mapWith(Number),
+        assigned: countWhere(staffActions.hasAssigned).mapWith(Number),
+        smsSent: sum(staffActions.sentSmsCount).mapWith(Number),
+        overrides: countWhere(staffActions.hasOverridden).mapWith(Number),
+      })
+      .from(staffActions)
+      .where(between(staffActions.deliveryDate, range.from, range.to))
+      .groupBy(staffActions.staffId);
     const staff = await database
       .select({id: staffUsers.id, label: staffUsers.name})
       .from(staffUsers);
-    return {totals, rows: labelRows(groups.staff, staff)};
+    return {
+      totals: mapValues(measuresSchema.shape, (_schema, name) => sumBy(rows, row => row[name])),
+      rows: labelRows(rows, staff),
+    };
   },
   listSheets: ({totals, rows}) => [
     {name: 'By staff member', columns: {label: ['Staff member', 'text'], ...COLUMNS}, rows},
