@@ -5,15 +5,13 @@ import {toPage, type Page} from '../../http/pagination.ts';
 import type {StatusCounts} from './fieldSchemas.ts';
 import {buildFilterCondition} from './filterCondition.ts';
 import {getBookings} from './getBooking.ts';
-import {buildCursorCondition, buildListOrder, getSortKey} from './listOrder.ts';
+import {buildCursorCondition, buildListOrder, getSortKey, type ListEntry} from './listOrder.ts';
 import type {BookingListQuery, BookingPage} from './listSchemas.ts';
 import type {Booking} from './schemas.ts';
 import {searchBookings} from './searchBookings.ts';
+import {buildDaySearchCondition} from './searchCondition.ts';
+import type {SearchQuery} from './searchQueries.ts';
 import {bookings} from './tables.ts';
-
-function buildIdCondition(ids: string[] | undefined): SQL | undefined {
-  return ids && isAnyOf(bookings.id, ids);
-}
 
 async function countByStatus(database: Database, condition?: SQL): Promise<StatusCounts> {
   const rows = await database
@@ -28,41 +26,73 @@ async function countByStatus(database: Database, condition?: SQL): Promise<Statu
   return counts;
 }
 
+async function loadPage(
+  database: Database,
+  entries: ListEntry[],
+  limit: number,
+): Promise<Page<Booking>> {
+  const {items, nextCursor} = toPage(entries, limit, getSortKey);
+  const bookingIds = items.map(item => item.id);
+  return {items: await getBookings(database, bookingIds), nextCursor};
+}
+
 async function getPage(
   database: Database,
   query: BookingListQuery,
-  matchIds: string[] | undefined,
+  condition: SQL | undefined,
 ): Promise<Page<Booking>> {
   const {id, deliveryDate, windowStart, ref} = bookings;
-  const rows = await database
+  const entries = await database
     .select({id, deliveryDate, windowStart, ref})
     .from(bookings)
-    .where(
-      and(
-        buildFilterCondition(query),
-        buildCursorCondition(bookings, query),
-        buildIdCondition(matchIds),
-      ),
-    )
+    .where(and(buildFilterCondition(query), buildCursorCondition(bookings, query), condition))
     .orderBy(...buildListOrder(bookings, query))
     .limit(query.limit + 1);
-  const {items, nextCursor} = toPage(rows, query.limit, getSortKey);
-  const bookingIds = items.map(item => item.id);
-  return {items: await getBookings(database, bookingIds), nextCursor};
+  return loadPage(database, entries, query.limit);
+}
+
+/** A search stops when its page is full, so only the matches that fit one page can be counted. */
+async function countMatches(
+  database: Database,
+  query: SearchQuery,
+  pageMatches: ListEntry[],
+): Promise<StatusCounts | undefined> {
+  if (query.cursor || pageMatches.length > query.limit) {
+    return undefined;
+  }
+  const matches = query.status
+    ? await searchBookings(database, {...query, status: undefined})
+    : pageMatches;
+  const bookingIds = matches.map(match => match.id);
+  return matches.length <= query.limit
+    ? countByStatus(database, isAnyOf(bookings.id, bookingIds))
+    : undefined;
+}
+
+async function listMatches(database: Database, query: SearchQuery): Promise<BookingPage> {
+  const matches = await searchBookings(database, query);
+  const [page, statusCounts] = await Promise.all([
+    loadPage(database, matches, query.limit),
+    countMatches(database, query, matches),
+  ]);
+  return {...page, statusCounts};
 }
 
 export async function listBookings(
   database: Database,
   query: BookingListQuery,
 ): Promise<BookingPage> {
-  const matches = query.q ? await searchBookings(database, {...query, q: query.q}) : undefined;
-  const countCondition = and(
-    buildFilterCondition({...query, status: undefined}),
-    buildIdCondition(matches?.countedIds),
-  );
+  const {q, date} = query;
+  if (q && !date) {
+    return listMatches(database, {...query, q});
+  }
+  const searchCondition = q && date ? buildDaySearchCondition(q, date) : undefined;
   const [page, statusCounts] = await Promise.all([
-    getPage(database, query, matches?.pageIds),
-    countByStatus(database, countCondition),
+    getPage(database, query, searchCondition),
+    countByStatus(
+      database,
+      and(buildFilterCondition({...query, status: undefined}), searchCondition),
+    ),
   ]);
   return {...page, statusCounts};
 }

@@ -6,6 +6,11 @@ import type {BookingListQuery} from './listSchemas.ts';
 
 type SortFields<Value> = Record<'deliveryDate' | 'windowStart' | 'ref', Value>;
 
+/** A booking's id and position in a list. */
+export interface ListEntry extends SortFields<string> {
+  id: string;
+}
+
 const sortKeySchema = z.tuple([dateSchema, timeSchema, createTextSchema(100)]);
 
 export function getSortKey<Value>(source: SortFields<Value>): Value[] {

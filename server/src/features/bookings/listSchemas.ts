@@ -13,9 +13,6 @@ import {
 } from './fieldSchemas.ts';
 import {bookingSchema} from './schemas.ts';
 
-/** Must exceed the largest page size. */
-export const MAX_COUNTED_MATCHES = 250;
-
 const bookingFiltersSchema = z
   .object({
     date: dateSchema,
@@ -41,10 +38,11 @@ const bookingFiltersSchema = z
 export const bookingListQuerySchema = bookingFiltersSchema.extend(pageQuerySchema.shape);
 
 export const bookingPageSchema = createListSchema(bookingSchema)
-  .extend({statusCounts: statusCountsSchema})
+  .extend({statusCounts: statusCountsSchema.optional()})
   .meta({
     id: 'BookingPage',
-    description: `statusCounts follows every filter except status. For a search without a date, the counts are lower bounds if it has more than ${MAX_COUNTED_MATCHES} matches, or if its text is common among the newest bookings.`,
+    description:
+      'statusCounts follows every filter except status. A search without a date has it only if its matches of all statuses fit one page.',
   });
 
 export type BookingFilters = z.output<typeof bookingFiltersSchema>;

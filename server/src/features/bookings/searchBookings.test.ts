@@ -123,15 +123,46 @@ it('pages through the matches with the newest first', async () => {
   expect(await fetchBookingIds({q: 'linh', limit: 2})).toEqual(matches.map(match => match.id));
 });
 
-it.each([1, 50])('counts the matches of every status with limit %i', async limit => {
-  for (const status of ['pending', 'pending', 'delivered'] as const) {
-    await insertBooking({status});
-  }
-  await insertBooking({customerId: (await insertCustomer({name: 'Grace Wu'})).id});
+it.each([{date: TODAY, limit: 1}, {limit: 3}])(
+  'counts the matches of every status with %o',
+  async query => {
+    for (const status of ['pending', 'pending', 'delivered'] as const) {
+      await insertBooking({status});
+    }
+    await insertBooking({customerId: (await insertCustomer({name: 'Grace Wu'})).id});
 
-  const page = await fetchBookingPage({q: 'linh', status: 'pending', limit});
+    const page = await fetchBookingPage({q: 'linh', status: 'pending', ...query});
 
-  expect(page.statusCounts).toMatchObject({pending: 2, delivered: 1});
+    expect(page.statusCounts).toMatchObject({pending: 2, delivered: 1});
+  },
+);
+
+it('omits the counts when the matches of all dates exceed one page', async () => {
+  await insertBooking({status: 'pending'});
+  await insertBooking({status: 'delivered'});
+
+  const page = await fetchBookingPage({q: 'linh', status: 'pending', limit: 1});
+
+  expect(page).not.toHaveProperty('statusCounts');
+});
+
+it.each(['linh', 'RB-7'])('searches one date for "%s", in window order', async q => {
+  const later = await insertBooking({ref: 'RB-70001', windowStart: '14:00', windowEnd: '16:00'});
+  const earlier = await insertBooking({ref: 'RB-70002', windowStart: '08:00', windowEnd: '10:00'});
+  await insertBooking({ref: 'RB-70003', deliveryDate: '2027-02-01'});
+
+  expect(await fetchBookingIds({q, date: TODAY, limit: 1})).toEqual([earlier.id, later.id]);
+});
+
+it('searches a range of dates', async () => {
+  const dates = ['2026-11-30', '2026-12-01', '2026-12-31', '2027-01-01'];
+  const [, first, last] = await Promise.all(
+    dates.map(deliveryDate => insertBooking({deliveryDate})),
+  );
+
+  const ids = await fetchBookingIds({q: 'linh', from: '2026-12-01', to: '2026-12-31'});
+
+  expect(ids).toEqual([last!.id, first!.id]);
 });
 
 async function insertCopies(booking: {id: string}, copyCount: number) {
@@ -143,16 +174,29 @@ async function insertCopies(booking: {id: string}, copyCount: number) {
   await server.database.execute(sql`analyze booking_search`);
 }
 
-it('counts the matches beyond the first page among 5,000 other bookings', async () => {
-  await insertCopies(await insertBooking({deliveryDate: '2027-02-01'}), 69);
-  await insertCopies(await insertBooking({deliveryDate: '2025-01-01', status: 'cancelled'}), 29);
-  const customer = await insertCustomer({name: 'Grace Wu'});
-  await insertCopies(await insertBooking({customerId: customer.id}), 5000);
+it.each([1, 2, 3, 4, 5, 50])(
+  'pages through matches that 5,000 other bookings separate, with limit %i',
+  async limit => {
+    const customer = await insertCustomer({name: 'Grace Wu'});
+    await insertCopies(
+      await insertBooking({customerId: customer.id, deliveryDate: '2027-01-15'}),
+      5000,
+    );
+    const dates = [
+      '2030-06-01',
+      '2027-02-01',
+      '2027-01-31',
+      '2027-01-01',
+      '2026-12-31',
+      '2026-10-01',
+      '2026-09-30',
+      '2024-01-01',
+    ];
+    const matches = await Promise.all(dates.map(deliveryDate => insertBooking({deliveryDate})));
 
-  const page = await fetchBookingPage({q: 'linh'});
-
-  expect(page.statusCounts).toMatchObject({pending: 70, cancelled: 30});
-});
+    expect(await fetchBookingIds({q: 'linh', limit})).toEqual(matches.map(match => match.id));
+  },
+);
 
 it('pages through a term with 2,500 matches', async () => {
   await insertCopies(await insertBooking(), 2499);
@@ -163,11 +207,9 @@ it('pages through a term with 2,500 matches', async () => {
   expect(ids).toEqual(dayIds.toReversed());
 });
 
-it('lists and counts the one cancelled booking of a common term', async () => {
+it('lists the one cancelled booking of a common term', async () => {
   const cancelled = await insertBooking({deliveryDate: '2025-01-01', status: 'cancelled'});
   await insertCopies(await insertBooking(), 2499);
 
-  const page = await fetchBookingPage({q: 'linh', status: 'cancelled'});
-
-  expect(page).toMatchObject({items: [{id: cancelled.id}], statusCounts: {cancelled: 1}});
+  expect(await fetchBookingIds({q: 'linh', status: 'cancelled'})).toEqual([cancelled.id]);
 });

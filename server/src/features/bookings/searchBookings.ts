@@ -1,75 +1,66 @@
+import {range, unionBy} from 'es-toolkit';
 import type {Queryable} from '../../db/database.ts';
-import {MAX_COUNTED_MATCHES} from './listSchemas.ts';
+import type {ListEntry} from './listOrder.ts';
 import {buildSearchCondition, parseReferencePrefix} from './searchCondition.ts';
 import {
-  estimateMatchCount,
-  findReferenceIds,
-  lookUpMatchIds,
-  scanMatchIds,
+  buildBookingCondition,
+  findReferenceMatches,
+  getLastScannedDate,
+  lookUpMatches,
+  lookUpMonthMatches,
+  scanMatches,
   type SearchQuery,
 } from './searchQueries.ts';
 
-/** Reading more matches than this takes longer than a scan for one page of them. */
-const MAX_LOOKUP_MATCH_COUNT = 2000;
-/** A scan that has found no page after this many rows per estimated match gives way to the lookup. */
-const SCANNED_ROWS_PER_MATCH = 16;
+/** A text with fewer matches in the scanned rows is unlikely to fill a page from a few months. */
+const MIN_SCANNED_MATCH_COUNT = 2;
+const MAX_MONTH_COUNT = 4;
 
-interface SearchMatches {
-  /** The bookings of the requested page, and the one after it. */
-  pageIds: string[];
-  countedIds: string[];
+/** Appends the matches that follow `scannedMatches`, a month at a time, until they fill a page. */
+async function appendMonthMatches(
+  database: Queryable,
+  query: SearchQuery,
+  scannedMatches: ListEntry[],
+): Promise<ListEntry[]> {
+  const date = await getLastScannedDate(database, query);
+  let matches = scannedMatches;
+  for (const monthOffset of range(MAX_MONTH_COUNT)) {
+    if (date === null || matches.length > query.limit) {
+      break;
+    }
+    const monthMatches = await lookUpMonthMatches(database, query, {date, monthOffset});
+    matches = unionBy(matches, monthMatches, match => match.id);
+  }
+  return matches;
+}
+
+/** Returns the matches among the newest bookings, without a gap. */
+async function findRecentMatches(database: Queryable, query: SearchQuery): Promise<ListEntry[]> {
+  const matches = await scanMatches(database, query);
+  // With a filter, a low match count does not show that the text is rare.
+  const isRareText = matches.length < MIN_SCANNED_MATCH_COUNT && !buildBookingCondition(query);
+  return matches.length > query.limit || isRareText
+    ? matches
+    : appendMonthMatches(database, query, matches);
 }
 
 /**
- * The trigram index is unordered, so a lookup reads every match. A common term fills its page
- * sooner from a scan in list order.
+ * Returns the next matches of a query without `date`: more than `query.limit`, unless they are the last.
+ * The trigram index is unordered, so a lookup reads every match. The search therefore widens only
+ * until its page is full: from the newest rows, to the newest months, to all dates.
  */
-async function findTextMatchIds(database: Queryable, query: SearchQuery): Promise<string[]> {
-  const matchCount = await estimateMatchCount(database, query);
-  if (matchCount > MAX_LOOKUP_MATCH_COUNT) {
-    const ids = await scanMatchIds(database, query, {
-      rowLimit: matchCount * SCANNED_ROWS_PER_MATCH,
-      matchLimit: query.limit + 1,
-    });
-    if (ids.length > query.limit) {
-      return ids;
-    }
-  }
-  return lookUpMatchIds(database, query, buildSearchCondition(query.q));
-}
-
-function findMatchIds(database: Queryable, query: SearchQuery): Promise<string[]> {
-  const referencePrefix = parseReferencePrefix(query.q);
-  if (referencePrefix !== null) {
-    return findReferenceIds(database, query, referencePrefix);
-  }
-  if (query.date) {
-    return scanMatchIds(database, query, {rowLimit: null, matchLimit: null});
-  }
-  // These filters have indexes, from which the lookup can start.
-  if (query.driverId || query.vehicleId || query.customerId) {
-    return lookUpMatchIds(database, query, buildSearchCondition(query.q));
-  }
-  return findTextMatchIds(database, query);
-}
-
-/** Beyond MAX_COUNTED_MATCHES the counts are incomplete anyway, so only one page is read for them. */
-function limitCountedIds(ids: string[], {date, limit}: SearchQuery): string[] {
-  return date || ids.length <= MAX_COUNTED_MATCHES ? ids : ids.slice(0, limit + 1);
-}
-
 export async function searchBookings(
   database: Queryable,
   query: SearchQuery,
-): Promise<SearchMatches> {
-  const [matchIds, unfilteredIds] = await Promise.all([
-    findMatchIds(database, query),
-    query.status || query.cursor
-      ? findMatchIds(database, {...query, status: undefined, cursor: undefined})
-      : [],
-  ]);
-  return {
-    pageIds: matchIds.slice(0, query.limit + 1),
-    countedIds: [matchIds, unfilteredIds].flatMap(ids => limitCountedIds(ids, query)),
-  };
+): Promise<ListEntry[]> {
+  const referencePrefix = parseReferencePrefix(query.q);
+  if (referencePrefix !== null) {
+    return findReferenceMatches(database, query, referencePrefix);
+  }
+  // These filters have indexes, from which the lookup can start.
+  const hasIndexedFilter = Boolean(query.driverId ?? query.vehicleId ?? query.customerId);
+  const recentMatches = hasIndexedFilter ? [] : await findRecentMatches(database, query);
+  return recentMatches.length > query.limit
+    ? recentMatches
+    : lookUpMatches(database, query, buildSearchCondition(query.q));
 }

@@ -1,7 +1,7 @@
-import {and, or, sql, type SQL} from 'drizzle-orm';
+import {and, eq, or, sql, type SQL} from 'drizzle-orm';
 import {normalizePhone} from '../../lib/phone.ts';
 import {isUnindexedPrefix, listFullWords} from '../places/addressWords.ts';
-import {bookingSearch} from './tables.ts';
+import {bookings, bookingSearch} from './tables.ts';
 
 const TRIGRAM_LENGTH = 3;
 /** With fewer digits, text such as `88-92` is a street number. */
@@ -77,6 +77,15 @@ export function buildSearchCondition(searchText: string): SQL {
     return indexedWords.includes(word) ? condition : hideFromIndex(condition);
   });
   return and(...conditions) ?? sql`false`;
+}
+
+/** Matches the `bookings` of `date` that contain every word of `searchText`. */
+export function buildDaySearchCondition(searchText: string, date: string): SQL {
+  const condition = and(
+    eq(bookingSearch.deliveryDate, date),
+    hideFromIndex(buildSearchCondition(searchText)),
+  );
+  return sql`${bookings.id} in (select booking_id from ${bookingSearch} where ${condition})`;
 }
 
 /** Returns the start of a reference in its stored form, if `searchText` is nothing else. */

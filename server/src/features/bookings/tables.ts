@@ -1,4 +1,4 @@
-import {sql} from 'drizzle-orm';
+import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -149,6 +149,11 @@ export const bookingEvents = pgTable(
   ],
 );
 
+/** A query must use this expression for `booking_search_text_index` to apply. */
+export function buildMonthStart(value: SQLWrapper | string): SQL {
+  return sql`date_trunc('month', ${value}::timestamp)`;
+}
+
 /**
  * Each booking's searchable text and sort key, maintained by triggers. Apart from `bookings`, so
  * that a change of status or driver does not write to the trigram index.
@@ -180,7 +185,7 @@ export const bookingSearch = pgTable(
     ),
     // In kB. Every search reads the pending list, and the write that fills it has to merge it.
     index('booking_search_text_index')
-      .using('gin', table.searchText.op('gin_trgm_ops'))
+      .using('gin', table.searchText.op('gin_trgm_ops'), buildMonthStart(table.deliveryDate))
       .with({gin_pending_list_limit: 512}),
   ],
 );
