@@ -58,6 +58,22 @@ it.each(['nguyen', 'Ng', 'l'])('finds Linh Nguyễn by "%s"', async q => {
   expect(response.body.items).toMatchObject([{name: 'Linh Nguyễn'}]);
 });
 
+it('pages the matches of a name, most recent first', async () => {
+  for (const name of ['Linh Nguyễn', 'Grace Wu', 'Linh Tran']) {
+    await (await createDriverChat({name})).sendText('Hello');
+    server.clock.advanceMinutes(1);
+  }
+  const query = {q: 'linh', participantType: 'driver', limit: 1};
+
+  const firstPage = (await server.adminApi.get('/conversations').query(query)).body;
+  const secondPage = (
+    await server.adminApi.get('/conversations').query({...query, cursor: firstPage.nextCursor})
+  ).body;
+
+  expect(firstPage.items).toMatchObject([{name: 'Linh Tran'}]);
+  expect(secondPage).toMatchObject({items: [{name: 'Linh Nguyễn'}], nextCursor: null});
+});
+
 it('finds a conversation by a name that 3,000 customers have', async () => {
   await (await createDriverChat({name: 'Linh Nguyễn'})).sendText('Hello');
   await (await createDriverChat()).sendText('Hello');
@@ -101,6 +117,15 @@ it('hides a staff conversation from other staff', async () => {
 
   expect((await server.dispatcherApi.get('/conversations')).body.items).toEqual([]);
   expect((await server.dispatcherApi.get(`/conversations/${id}/messages`)).status).toBe(404);
+});
+
+it("does not find other staff members' conversation", async () => {
+  const {id} = await insertStaffUser({name: 'Robin Hale'});
+  await sendAsAdmin(await openConversationAsAdmin('staff', id));
+
+  const response = await server.dispatcherApi.get('/conversations').query({q: 'robin'});
+
+  expect(response.body.items).toEqual([]);
 });
 
 it('refuses a participantId of another type', async () => {

@@ -1,23 +1,17 @@
-import {and, desc, eq, isNotNull, sql, sum, type SQL} from 'drizzle-orm';
-import {z} from 'zod';
+import {and, eq, sql, sum, type SQL} from 'drizzle-orm';
 import type {Queryable} from '../../db/database.ts';
+import {isAnyOf} from '../../db/isAnyOf.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {requireRecord} from '../../http/commonErrors.ts';
-import {decodeCursor, toPage, type Page} from '../../http/pagination.ts';
-import {idSchema, instantInputSchema} from '../../http/schemas.ts';
+import {toPage, type Page} from '../../http/pagination.ts';
 import {attachments} from '../attachments/tables.ts';
 import {vehicles} from '../vehicles/tables.ts';
+import {buildInboxCondition, INBOX_ORDER, isCounterpart} from './inbox.ts';
 import {hasMember} from './membership.ts';
 import {contactColumns, isParticipantOnline} from './participants.ts';
 import type {Conversation, ParticipantQuery, UnreadTotals} from './schemas.ts';
-import {resolveNameCondition} from './resolveNameCondition.ts';
+import {searchConversations} from './searchConversations.ts';
 import {conversations, messages, participants, unreadCounts} from './tables.ts';
-
-const sortKeySchema = z.tuple([instantInputSchema, idSchema]);
-
-function getCounterpartId(staffId: string): SQL {
-  return sql`coalesce(nullif(${conversations.peerId}, ${staffId}), ${conversations.participantId})`;
-}
 
 /** Returns conversations as the staff member sees them, most recent first. */
 async function selectConversations(
@@ -43,13 +37,7 @@ async function selectConversations(
       mime: attachments.mime,
     })
     .from(conversations)
-    .innerJoin(
-      participants,
-      and(
-        eq(participants.id, getCounterpartId(staffId)),
-        eq(participants.type, conversations.participantType),
-      ),
-    )
+    .innerJoin(participants, isCounterpart(staffId))
     .leftJoin(vehicles, and(eq(vehicles.driverId, participants.id), vehicles.active))
     .leftJoin(
       unreadCounts,
@@ -63,8 +51,8 @@ async function selectConversations(
       ),
     )
     .leftJoin(attachments, eq(attachments.id, messages.attachmentId))
-    .where(and(hasMember({type: 'staff', id: staffId}), condition))
-    .orderBy(desc(conversations.lastMessageAt), desc(conversations.id))
+    .where(condition)
+    .orderBy(...INBOX_ORDER)
     .limit(limit);
   return rows.map(({message, attachmentName, mime, ...conversation}) => ({
     ...conversation,
@@ -80,7 +68,7 @@ export async function getConversation(
   const [conversation] = await selectConversations(
     dependencies,
     staffId,
-    eq(conversations.id, id),
+    and(eq(conversations.id, id), hasMember({type: 'staff', id: staffId})),
     1,
   );
   return requireRecord(conversation, 'Conversation', id);
@@ -89,16 +77,15 @@ export async function getConversation(
 export async function listConversations(
   dependencies: Dependencies,
   staffId: string,
-  {participantType, q, cursor, limit}: ParticipantQuery,
+  query: ParticipantQuery,
 ): Promise<Page<Conversation>> {
-  const condition = and(
-    isNotNull(conversations.lastMessageAt),
-    participantType && eq(conversations.participantType, participantType),
-    q ? await resolveNameCondition(dependencies.database, staffId, q) : undefined,
-    cursor
-      ? sql`(${conversations.lastMessageAt}, ${conversations.id}) < ${decodeCursor(cursor, sortKeySchema)}`
-      : undefined,
-  );
+  const {q, limit} = query;
+  const condition = q
+    ? isAnyOf(
+        conversations.id,
+        await searchConversations(dependencies.database, staffId, {...query, q}),
+      )
+    : buildInboxCondition(staffId, query);
   const rows = await selectConversations(dependencies, staffId, condition, limit + 1);
   return toPage(rows, limit, conversation => [conversation.lastMessageAt, conversation.id]);
 }
