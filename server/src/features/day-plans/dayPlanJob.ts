@@ -4,6 +4,7 @@ import type {Database, Transaction} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {toApiError} from '../../http/problemHandler.ts';
 import {startPeriodicTask} from '../../jobs/startPeriodicTask.ts';
+import {sendNotification} from '../../realtime/publishEvent.ts';
 import type {StopFunction} from '../Feature.ts';
 import {planDay} from './planDay.ts';
 import {loadPlanInputs} from './planInputs.ts';
@@ -11,16 +12,19 @@ import type {NewDayPlan} from './schemas.ts';
 import {dayPlans} from './tables.ts';
 
 const QUEUE_NAME = 'day-plan';
+const QUEUED_CHANNEL = 'runboard_day_plan_queued';
 const PROGRESS_INTERVAL_MS = 250;
 
 type DayPlanJob = Required<NewDayPlan>;
 
+/** Queues `job`, and wakes the workers when `transaction` commits. */
 export async function enqueueDayPlan(
   transaction: Transaction,
   jobQueue: PgBoss,
   job: DayPlanJob,
 ): Promise<void> {
   await jobQueue.send(QUEUE_NAME, job, {db: fromDrizzle(transaction, sql)});
+  await sendNotification(transaction, QUEUED_CHANNEL, null);
 }
 
 /** Returns false if the plan was cancelled or has already finished. */
@@ -82,14 +86,19 @@ async function runJob(
 }
 
 export async function startDayPlanWorker(dependencies: Dependencies): Promise<StopFunction> {
-  const {jobQueue} = dependencies;
+  const {jobQueue, notifications} = dependencies;
   const shutdown = new AbortController();
   // The heartbeat hands the job to another process if this one dies.
   await jobQueue.createQueue(QUEUE_NAME, {heartbeatSeconds: 30, deleteAfterSeconds: 3600});
-  await jobQueue.work<DayPlanJob>(QUEUE_NAME, {pollingIntervalSeconds: 0.5}, async jobs => {
-    for (const job of jobs) {
-      await runJob(dependencies, job.data, shutdown.signal);
-    }
-  });
+  const workerId = await jobQueue.work<DayPlanJob>(
+    QUEUE_NAME,
+    {pollingIntervalSeconds: 0.5},
+    async jobs => {
+      for (const job of jobs) {
+        await runJob(dependencies, job.data, shutdown.signal);
+      }
+    },
+  );
+  await notifications.subscribe(QUEUED_CHANNEL, () => jobQueue.notifyWorker(workerId));
   return () => shutdown.abort();
 }

@@ -16,7 +16,7 @@ import {
 } from './valhallaProtocol.ts';
 import type {ValhallaTask} from './valhallaWorker.ts';
 
-const PROCESS_COUNTS: Record<RoutingPriority, number> = {interactive: 2, background: 1};
+const PROCESS_COUNT = 2;
 const TIMEOUTS_MS: Record<ValhallaAction, number> = {
   route: 15_000,
   locate: 15_000,
@@ -35,7 +35,7 @@ export function createValhallaEngine(
   const pool = createProcessPool({
     parentUrl: import.meta.url,
     workerName: 'valhallaWorker',
-    maxProcessCount: PROCESS_COUNTS[priority],
+    maxProcessCount: PROCESS_COUNT,
   });
 
   async function runAction<Action extends ValhallaAction>(
