@@ -7,7 +7,7 @@ import {getPathPoints, type RoutePlan} from './routePlan.ts';
 /** Optimise fixes the first and last stop, so a shorter route has only one order. */
 export const MIN_OPTIMISABLE_STOP_COUNT = 4;
 
-/** Queues the travel times that Optimise needs for `plans`, with and without tolls. */
+/** Queues the travel times that Optimise needs, with and without tolls, and the legs that removing a stop needs. */
 export function enqueueRouteMatrices(
   transaction: Transaction,
   {clock, jobQueue}: Pick<Dependencies, 'clock' | 'jobQueue'>,
@@ -20,6 +20,7 @@ export function enqueueRouteMatrices(
       [false, true].map(avoidTolls => ({
         points: getPathPoints(plan),
         avoidTolls,
+        isPath: avoidTolls === plan.avoidTolls,
         priority: avoidTolls === plan.avoidTolls ? 1 : -1,
       })),
     );

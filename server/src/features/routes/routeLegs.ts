@@ -3,7 +3,7 @@ import {RoutingError, type Leg, type RoutingOptions} from '../../adapters/routin
 import {encodePolyline, getDistanceMetres, type Coordinates} from '../../lib/geo.ts';
 import {
   getLegResults,
-  listConsecutivePairs,
+  listPointPairs,
   type LegDependencies,
   type LegResult,
 } from '../travel-times/getLegs.ts';
@@ -49,7 +49,7 @@ export async function requireRouteLegs(
   plan: PathInput,
 ): Promise<Leg[]> {
   const legs: Leg[] = [];
-  const pairs = listConsecutivePairs(getPathPoints(plan));
+  const pairs = listPointPairs(getPathPoints(plan));
   for (const result of await getLegResults(dependencies, pairs, plan)) {
     if (result.leg instanceof RoutingError) {
       throw await describeLegFailure(dependencies, plan, result, result.leg);
@@ -75,7 +75,7 @@ export async function listRouteLegsOrEstimates(
   plans: PathInput[],
   options: RoutingOptions,
 ): Promise<RouteLeg[][]> {
-  const pairs = plans.flatMap(plan => listConsecutivePairs(getPathPoints(plan)));
+  const pairs = plans.flatMap(plan => listPointPairs(getPathPoints(plan)));
   const legs = (await getLegResults(dependencies, pairs, options)).map(({from, to, leg}) =>
     leg instanceof RoutingError ? estimateLeg(from, to) : leg,
   );

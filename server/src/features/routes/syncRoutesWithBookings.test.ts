@@ -11,6 +11,7 @@ import {
 } from '../../../test/routeRequests.ts';
 import {server, setUpTestServer} from '../../../test/testServer.ts';
 import type {BookingRow} from '../bookings/tables.ts';
+import {roadLegs} from '../travel-times/tables.ts';
 import {repairRoutes} from './repairRoutes.ts';
 import {routes} from './tables.ts';
 
@@ -150,6 +151,21 @@ it('queues no travel times when a stop is removed', async () => {
 
   expect(insertJobs).not.toHaveBeenCalled();
 });
+
+it.each([1, 2])(
+  'removes %i adjacent stops with legs that a background job stored',
+  async stopCount => {
+    const bookings = await insertDeliveries([1, 2, 3, 4]);
+    await insertTestRoute(bookings);
+    // 4 legs of the path, 3 past one stop and 2 past two stops.
+    await expect.poll(() => server.database.$count(roadLegs)).toBe(9);
+    const getLeg = vi.spyOn(server.dependencies.routingEngine, 'getLeg');
+
+    await sendBulkAction('status', bookings.slice(1, 1 + stopCount), {status: 'cancelled'});
+
+    expect(getLeg).not.toHaveBeenCalled();
+  },
+);
 
 it('moves the window to the pickup when a delivery with two stops becomes a collection', async () => {
   const booking = await insertPointToPointDelivery(2, 5);

@@ -39,8 +39,9 @@ function requireRoutingError(error: unknown): RoutingError {
   throw error;
 }
 
-export function listConsecutivePairs(points: Coordinates[]): PointPair[] {
-  return zip(points.slice(0, -1), points.slice(1)).map(([from, to]) => ({from, to}));
+/** Pairs each of `points` with the one that is `step` indexes after it. */
+export function listPointPairs(points: Coordinates[], step = 1): PointPair[] {
+  return zip(points.slice(0, -step), points.slice(step)).map(([from, to]) => ({from, to}));
 }
 
 /** Returns the leg, or the failure, of each of `pointPairs`. Only missing legs are computed. */
@@ -81,7 +82,7 @@ export async function getLegs(
   points: Coordinates[],
   options: RoutingOptions,
 ): Promise<Leg[]> {
-  const results = await getLegResults(dependencies, listConsecutivePairs(points), options);
+  const results = await getLegResults(dependencies, listPointPairs(points), options);
   return results.map(({leg}) => {
     if (leg instanceof RoutingError) {
       throw leg;

@@ -6,13 +6,18 @@ import type {Queryable} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {Coordinates} from '../../lib/geo.ts';
 import type {StopFunction} from '../Feature.ts';
+import {getLegResults, listPointPairs} from './getLegs.ts';
 import {getTravelMatrix} from './getTravelMatrix.ts';
 import {toPointKey} from './pointKey.ts';
 
 const QUEUE_NAME = 'travel-matrix';
+/** The legs that replace one removed stop, or two in a row. */
+const BYPASS_STEPS = [2, 3];
 
 interface TravelMatrixJob extends RoutingOptions {
   points: Coordinates[];
+  /** True if `points` are a route's path. The job then stores its bypass legs too. */
+  isPath?: boolean;
 }
 
 /**
@@ -29,10 +34,10 @@ export async function enqueueTravelMatrices(
   }
   await jobQueue.insert(
     QUEUE_NAME,
-    jobs.map(({points, avoidTolls, priority}) => ({
-      data: {points: points.map(({lat, lng}) => ({lat, lng})), avoidTolls},
+    jobs.map(({points, avoidTolls, isPath, priority}) => ({
+      data: {points: points.map(({lat, lng}) => ({lat, lng})), avoidTolls, isPath},
       priority,
-      singletonKey: hash('sha256', JSON.stringify([avoidTolls, points.map(toPointKey).sort()])),
+      singletonKey: hash('sha256', JSON.stringify([avoidTolls, isPath, points.map(toPointKey)])),
     })),
     {db: fromDrizzle(database, sql)},
   );
@@ -40,17 +45,19 @@ export async function enqueueTravelMatrices(
 
 async function runJob(
   {database, backgroundRoutingEngine, clock, logger}: Dependencies,
-  {points, avoidTolls}: TravelMatrixJob,
+  {points, avoidTolls, isPath}: TravelMatrixJob,
   signal: AbortSignal,
 ): Promise<void> {
   if (backgroundRoutingEngine.hasFastMatrix) {
     return;
   }
+  const dependencies = {database, routingEngine: backgroundRoutingEngine, clock};
   try {
-    await getTravelMatrix({database, routingEngine: backgroundRoutingEngine, clock}, points, {
-      avoidTolls,
-      signal,
-    });
+    await getTravelMatrix(dependencies, points, {avoidTolls, signal});
+    if (isPath) {
+      const pairs = BYPASS_STEPS.flatMap(step => listPointPairs(points, step));
+      await getLegResults(dependencies, pairs, {avoidTolls});
+    }
   } catch (error) {
     const isPermanent = error instanceof RoutingError && error.code !== 'routing_unavailable';
     if (!isPermanent) {
