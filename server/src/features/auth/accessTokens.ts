@@ -1,5 +1,5 @@
 import {createHash, randomBytes} from 'node:crypto';
-import {and, eq, inArray, ne, sql, type SQL} from 'drizzle-orm';
+import {and, eq, inArray, ne, sql, type Placeholder, type SQL} from 'drizzle-orm';
 import type {Queryable} from '../../db/database.ts';
 import {accessTokens} from './tables.ts';
 
@@ -15,7 +15,7 @@ export function getSessionExpiry(lastActivityAt: Date): Date {
   return new Date(lastActivityAt.getTime() + SESSION_IDLE_TIMEOUT_MS);
 }
 
-export function isUnexpired(now: Date): SQL {
+export function isUnexpired(now: Date | Placeholder): SQL {
   return sql`(${accessTokens.expiresAt} is null or ${accessTokens.expiresAt} > ${now})`;
 }
 

@@ -1,5 +1,7 @@
 import type {IncomingHttpHeaders} from 'node:http';
-import {and, eq} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
+import type {Database} from '../../db/database.ts';
+import {memoizeByDatabase} from '../../db/memoizeByDatabase.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {commonErrors} from '../../http/commonErrors.ts';
 import type {Principal} from '../../http/principal.ts';
@@ -9,6 +11,27 @@ import {accessTokens} from './tables.ts';
 
 /** A session's expiry is written at most this often, so that most requests only read. */
 const MIN_EXTENSION_MS = 60_000;
+
+/** Prepared, because every request runs it. */
+const getTokenStatement = memoizeByDatabase((database: Database) =>
+  database
+    .select({
+      tokenId: accessTokens.id,
+      subjectType: accessTokens.subjectType,
+      subjectId: accessTokens.subjectId,
+      expiresAt: accessTokens.expiresAt,
+      staffRole: staffUsers.role,
+    })
+    .from(accessTokens)
+    .leftJoin(staffUsers, and(eq(staffUsers.id, accessTokens.subjectId), staffUsers.active))
+    .where(
+      and(
+        eq(accessTokens.tokenHash, sql.placeholder('tokenHash')),
+        isUnexpired(sql.placeholder('now')),
+      ),
+    )
+    .prepare('get_access_token'),
+);
 
 /** Returns the token in the Authorization header, or an empty string. */
 export function getBearerToken(headers: IncomingHttpHeaders): string {
@@ -22,17 +45,7 @@ export async function authenticateToken(
   {extendsSession}: {extendsSession: boolean},
 ): Promise<Principal> {
   const now = clock.now();
-  const [row] = await database
-    .select({
-      tokenId: accessTokens.id,
-      subjectType: accessTokens.subjectType,
-      subjectId: accessTokens.subjectId,
-      expiresAt: accessTokens.expiresAt,
-      staffRole: staffUsers.role,
-    })
-    .from(accessTokens)
-    .leftJoin(staffUsers, and(eq(staffUsers.id, accessTokens.subjectId), staffUsers.active))
-    .where(and(eq(accessTokens.tokenHash, hashToken(token)), isUnexpired(now)));
+  const [row] = await getTokenStatement(database).execute({tokenHash: hashToken(token), now});
 
   const role = row?.subjectType === 'staff' ? row.staffRole : row?.subjectType;
   if (!row || !role) {

@@ -2,6 +2,7 @@ import {defineOperation} from '../../http/operation.ts';
 import {createListSchema} from '../../http/pagination.ts';
 import {STAFF_ROLES} from '../../http/principal.ts';
 import {idParamsSchema} from '../../http/schemas.ts';
+import {startPeriodicTask} from '../../jobs/startPeriodicTask.ts';
 import type {Feature} from '../Feature.ts';
 import {bulkOperations} from './bulkOperations.ts';
 import {deleteBooking} from './deleteBooking.ts';
@@ -11,11 +12,24 @@ import {getBooking} from './getBooking.ts';
 import {listBookingEvents} from './listBookingEvents.ts';
 import {listBookings} from './listBookings.ts';
 import {bookingListQuerySchema, bookingPageSchema} from './listSchemas.ts';
+import {mergeSearchIndex} from './mergeSearchIndex.ts';
 import {bookingSchema} from './schemas.ts';
+
+const INDEX_MERGE_INTERVAL_MS = 1000;
 
 export const bookingsFeature: Feature = {
   name: 'bookings',
   errorCodes: bookingErrors.codes,
+  start: ({database, logger}) => [
+    startPeriodicTask(
+      {
+        name: 'mergeSearchIndex',
+        intervalMs: INDEX_MERGE_INTERVAL_MS,
+        run: () => mergeSearchIndex(database),
+      },
+      logger,
+    ),
+  ],
   operations: [
     defineOperation({
       operationId: 'listBookings',

@@ -183,9 +183,9 @@ export const bookingSearch = pgTable(
       table.windowStart,
       table.ref,
     ),
-    // In kB. Every search reads the pending list, and the write that fills it has to merge it.
+    // The limit, in kB, holds about 10,000 bookings between two runs of `mergeSearchIndex`.
     index('booking_search_text_index')
       .using('gin', table.searchText.op('gin_trgm_ops'), buildMonthStart(table.deliveryDate))
-      .with({gin_pending_list_limit: 512}),
+      .with({gin_pending_list_limit: 16_384}),
   ],
 );
