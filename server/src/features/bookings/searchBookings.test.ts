@@ -198,6 +198,17 @@ it.each([1, 2, 3, 4, 5, 50])(
   },
 );
 
+it.each([
+  ['Nguyenovich', {contactName: 'Nguyenovich'}, {contactName: 'Tranenovich'}],
+  ['0491 573 846', {contactPhone: '+61491573846'}, {contactPhone: '+61255573846'}],
+])('requires the common letters or digits of "%s"', async (q, match, nearMatch) => {
+  await insertCopies(await insertBooking(), 100);
+  const booking = await insertBooking(match);
+  await insertBooking(nearMatch);
+
+  expect(await fetchBookingIds({q})).toEqual([booking.id]);
+});
+
 it('pages through a term with 2,500 matches', async () => {
   await insertCopies(await insertBooking(), 2499);
 

@@ -1,5 +1,6 @@
 import {range, unionBy} from 'es-toolkit';
 import type {Queryable} from '../../db/database.ts';
+import {getCommonTrigrams} from './commonTrigrams.ts';
 import type {ListEntry} from './listOrder.ts';
 import {buildSearchCondition, parseReferencePrefix} from './searchCondition.ts';
 import {
@@ -62,5 +63,9 @@ export async function searchBookings(
   const recentMatches = hasIndexedFilter ? [] : await findRecentMatches(database, query);
   return recentMatches.length > query.limit
     ? recentMatches
-    : lookUpMatches(database, query, buildSearchCondition(query.q));
+    : lookUpMatches(
+        database,
+        query,
+        buildSearchCondition(query.q, await getCommonTrigrams(database)),
+      );
 }

@@ -1,15 +1,17 @@
-import {and, eq, or, sql, type SQL} from 'drizzle-orm';
+import {and, eq, like, or, sql, type SQL} from 'drizzle-orm';
 import {normalizePhone} from '../../lib/phone.ts';
 import {isUnindexedPrefix, listFullWords} from '../places/addressWords.ts';
+import {listTrigrams, TRIGRAM_LENGTH} from './commonTrigrams.ts';
 import {bookings, bookingSearch} from './tables.ts';
 
-const TRIGRAM_LENGTH = 3;
 /** With fewer digits, text such as `88-92` is a street number. */
 const MIN_PHONE_DIGIT_COUNT = 5;
 /** A street number and name, or a first name and surname. */
 const MIN_INDEXED_WORD_COUNT = 2;
 /** This many characters narrow a million rows to a few. */
 const SELECTIVE_LENGTH = 10;
+/** This many rare trigrams find a word without its common ones. */
+const MIN_RARE_TRIGRAM_COUNT = 4;
 
 /** Returns the digits of `text` if it is part or all of a phone number or of a reference's number. */
 function getSearchDigits(text: string): string | null {
@@ -25,6 +27,24 @@ function getSearchDigits(text: string): string | null {
 /** The planner uses no index for an IS TRUE test. */
 function hideFromIndex(condition: SQL | undefined): SQL {
   return sql`(${condition}) is true`;
+}
+
+/** Gives the index only the rare trigrams of `word`, if they suffice, because it reads every row of each. */
+function skipCommonTrigrams(
+  condition: SQL,
+  word: string,
+  commonTrigrams: Set<string>,
+): SQL | undefined {
+  // Only PostgreSQL normalises other characters.
+  const trigrams = /^[a-z\d]+$/i.test(word) ? listTrigrams(word.toLowerCase()) : [];
+  const rareTrigrams = trigrams.filter(trigram => !commonTrigrams.has(trigram));
+  if (rareTrigrams.length < MIN_RARE_TRIGRAM_COUNT || rareTrigrams.length === trigrams.length) {
+    return condition;
+  }
+  return and(
+    hideFromIndex(condition),
+    ...rareTrigrams.map(trigram => like(bookingSearch.searchText, `%${trigram}%`)),
+  );
 }
 
 /**
@@ -58,10 +78,17 @@ function pickIndexedWords(words: string[]): string[] {
 }
 
 /** Matches the rows of `booking_search` that contain every word of `searchText`. */
-export function buildSearchCondition(searchText: string): SQL {
+export function buildSearchCondition(
+  searchText: string,
+  commonTrigrams = new Set<string>(),
+): SQL | undefined {
   const digits = getSearchDigits(searchText);
   if (digits !== null) {
-    return sql`${bookingSearch.searchText} like ${`%${digits}%`}`;
+    return skipCommonTrigrams(
+      like(bookingSearch.searchText, `%${digits}%`),
+      digits,
+      commonTrigrams,
+    );
   }
   const words = searchText
     .replace(/\brb\W*(?=\d)/i, 'rb-')
@@ -71,7 +98,11 @@ export function buildSearchCondition(searchText: string): SQL {
   const conditions = words.map((word, index) => {
     const condition = or(
       ...[word, ...listFullWords(word)].map(spelling =>
-        buildWordCondition(spelling, index === words.length - 1),
+        skipCommonTrigrams(
+          buildWordCondition(spelling, index === words.length - 1),
+          spelling,
+          commonTrigrams,
+        ),
       ),
     );
     return indexedWords.includes(word) ? condition : hideFromIndex(condition);
