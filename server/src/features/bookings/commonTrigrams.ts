@@ -1,21 +1,14 @@
 import {desc} from 'drizzle-orm';
-import {countBy, range, uniq} from 'es-toolkit';
+import {countBy} from 'es-toolkit';
 import {LRUCache} from 'lru-cache';
-import type {Queryable} from '../../db/database.ts';
+import type {Database} from '../../db/database.ts';
+import {listTrigrams} from '../../lib/trigrams.ts';
 import {bookingSearch} from './tables.ts';
 
-export const TRIGRAM_LENGTH = 3;
 const SAMPLE_ROW_COUNT = 300;
-/** A tenth of the sample. */
-const MIN_COMMON_ROW_COUNT = 30;
-const CACHE_TTL_MS = 60 * 60_000;
+const MIN_COMMON_ROW_COUNT = SAMPLE_ROW_COUNT / 10;
 
-export function listTrigrams(text: string): string[] {
-  const startIndexes = range(text.length - TRIGRAM_LENGTH + 1);
-  return uniq(startIndexes.map(index => text.slice(index, index + TRIGRAM_LENGTH)));
-}
-
-async function loadCommonTrigrams(database: Queryable): Promise<Set<string>> {
+async function loadCommonTrigrams(database: Database): Promise<Set<string>> {
   const rows = await database
     .select({searchText: bookingSearch.searchText})
     .from(bookingSearch)
@@ -31,12 +24,12 @@ async function loadCommonTrigrams(database: Queryable): Promise<Set<string>> {
 }
 
 const trigramsByDatabase = new LRUCache({
-  max: 1,
-  ttl: CACHE_TTL_MS,
+  ttl: 60 * 60_000,
+  ttlAutopurge: true,
   fetchMethod: loadCommonTrigrams,
 });
 
 /** Returns the trigrams that many of the newest bookings have. They affect a search's speed, never its result. */
-export function getCommonTrigrams(database: Queryable): Promise<Set<string>> {
+export function getCommonTrigrams(database: Database): Promise<Set<string>> {
   return trigramsByDatabase.forceFetch(database);
 }

@@ -83,8 +83,8 @@ export async function listBookings(
   query: BookingListQuery,
 ): Promise<BookingPage> {
   const {q, date} = query;
-  if (q && !date) {
-    return listMatches(database, {...query, q});
+  if (q && date === undefined) {
+    return listMatches(database, {...query, q, date});
   }
   const searchCondition = q && date ? buildDaySearchCondition(q, date) : undefined;
   const [page, statusCounts] = await Promise.all([

@@ -154,6 +154,12 @@ it.each(['linh', 'RB-7'])('searches one date for "%s", in window order', async q
   expect(await fetchBookingIds({q, date: TODAY, limit: 1})).toEqual([earlier.id, later.id]);
 });
 
+it.each([undefined, TODAY])('matches a reference with no other text, with date %s', async date => {
+  await insertBooking({contactName: 'Barb', dropoffAddress: buildAddress(3, '70 King Street')});
+
+  expect(await fetchBookingIds({q: 'RB-70', date})).toEqual([]);
+});
+
 it('searches a range of dates', async () => {
   const dates = ['2026-11-30', '2026-12-01', '2026-12-31', '2027-01-01'];
   const [, first, last] = await Promise.all(

@@ -1,14 +1,15 @@
+import {and, type SQL} from 'drizzle-orm';
 import {range, unionBy} from 'es-toolkit';
-import type {Queryable} from '../../db/database.ts';
+import type {Database, Transaction} from '../../db/database.ts';
 import {getCommonTrigrams} from './commonTrigrams.ts';
 import type {ListEntry} from './listOrder.ts';
 import {buildSearchCondition, parseReferencePrefix} from './searchCondition.ts';
 import {
   buildBookingCondition,
+  buildMonthCondition,
   findReferenceMatches,
   getLastScannedDate,
   lookUpMatches,
-  lookUpMonthMatches,
   scanMatches,
   type SearchQuery,
 } from './searchQueries.ts';
@@ -17,55 +18,51 @@ import {
 const MIN_SCANNED_MATCH_COUNT = 2;
 const MAX_MONTH_COUNT = 4;
 
-/** Appends the matches that follow `scannedMatches`, a month at a time, until they fill a page. */
-async function appendMonthMatches(
-  database: Queryable,
+/** Returns a prefix of the full result in list order: the matches of the newest rows, then of the newest months. */
+async function findRecentMatches(
+  transaction: Transaction,
   query: SearchQuery,
-  scannedMatches: ListEntry[],
+  condition: SQL | undefined,
 ): Promise<ListEntry[]> {
-  const date = await getLastScannedDate(database, query);
-  let matches = scannedMatches;
+  let matches = await scanMatches(transaction, query, condition);
+  // With a filter, a low match count does not show that the text is rare.
+  const isRareText = matches.length < MIN_SCANNED_MATCH_COUNT && !buildBookingCondition(query);
+  if (matches.length > query.limit || isRareText) {
+    return matches;
+  }
+  const date = await getLastScannedDate(transaction, query);
   for (const monthOffset of range(MAX_MONTH_COUNT)) {
     if (date === null || matches.length > query.limit) {
       break;
     }
-    const monthMatches = await lookUpMonthMatches(database, query, {date, monthOffset});
+    const monthCondition = and(condition, buildMonthCondition(date, monthOffset));
+    const monthMatches = await lookUpMatches(transaction, query, monthCondition);
     matches = unionBy(matches, monthMatches, match => match.id);
   }
   return matches;
 }
 
-/** Returns the matches among the newest bookings, without a gap. */
-async function findRecentMatches(database: Queryable, query: SearchQuery): Promise<ListEntry[]> {
-  const matches = await scanMatches(database, query);
-  // With a filter, a low match count does not show that the text is rare.
-  const isRareText = matches.length < MIN_SCANNED_MATCH_COUNT && !buildBookingCondition(query);
-  return matches.length > query.limit || isRareText
-    ? matches
-    : appendMonthMatches(database, query, matches);
-}
-
 /**
- * Returns the next matches of a query without `date`: more than `query.limit`, unless they are the last.
- * The trigram index is unordered, so a lookup reads every match. The search therefore widens only
- * until its page is full: from the newest rows, to the newest months, to all dates.
+ * Returns the next matches: more than `query.limit`, unless they are the last. The trigram index is
+ * unordered, so a lookup reads every match. All dates are therefore read only if the newest bookings
+ * do not fill the page.
  */
-export async function searchBookings(
-  database: Queryable,
-  query: SearchQuery,
-): Promise<ListEntry[]> {
+export async function searchBookings(database: Database, query: SearchQuery): Promise<ListEntry[]> {
   const referencePrefix = parseReferencePrefix(query.q);
   if (referencePrefix !== null) {
     return findReferenceMatches(database, query, referencePrefix);
   }
+  const condition = buildSearchCondition(query.q, await getCommonTrigrams(database));
   // These filters have indexes, from which the lookup can start.
-  const hasIndexedFilter = Boolean(query.driverId ?? query.vehicleId ?? query.customerId);
-  const recentMatches = hasIndexedFilter ? [] : await findRecentMatches(database, query);
+  if (query.driverId || query.vehicleId || query.customerId) {
+    return lookUpMatches(database, query, condition);
+  }
+  // One snapshot, so that a concurrent write leaves no gap between the results of two statements.
+  const recentMatches = await database.transaction(
+    transaction => findRecentMatches(transaction, query, condition),
+    {isolationLevel: 'repeatable read', accessMode: 'read only'},
+  );
   return recentMatches.length > query.limit
     ? recentMatches
-    : lookUpMatches(
-        database,
-        query,
-        buildSearchCondition(query.q, await getCommonTrigrams(database)),
-      );
+    : lookUpMatches(database, query, condition);
 }

@@ -1,7 +1,7 @@
 import {and, eq, like, or, sql, type SQL} from 'drizzle-orm';
 import {normalizePhone} from '../../lib/phone.ts';
+import {listTrigrams, TRIGRAM_LENGTH} from '../../lib/trigrams.ts';
 import {isUnindexedPrefix, listFullWords} from '../places/addressWords.ts';
-import {listTrigrams, TRIGRAM_LENGTH} from './commonTrigrams.ts';
 import {bookings, bookingSearch} from './tables.ts';
 
 /** With fewer digits, text such as `88-92` is a street number. */
@@ -110,17 +110,21 @@ export function buildSearchCondition(
   return and(...conditions) ?? sql`false`;
 }
 
-/** Matches the `bookings` of `date` that contain every word of `searchText`. */
-export function buildDaySearchCondition(searchText: string, date: string): SQL {
-  const condition = and(
-    eq(bookingSearch.deliveryDate, date),
-    hideFromIndex(buildSearchCondition(searchText)),
-  );
-  return sql`${bookings.id} in (select booking_id from ${bookingSearch} where ${condition})`;
-}
-
 /** Returns the start of a reference in its stored form, if `searchText` is nothing else. */
 export function parseReferencePrefix(searchText: string): string | null {
   const digits = /^rb\W*(\d+)$/i.exec(searchText)?.[1];
   return digits === undefined ? null : `RB-${digits}`;
+}
+
+export function buildReferenceCondition(prefix: string): SQL {
+  return like(bookingSearch.ref, `${prefix}%`);
+}
+
+/** Matches the `bookings` of `date` that a search for `searchText` finds. */
+export function buildDaySearchCondition(searchText: string, date: string): SQL {
+  const prefix = parseReferencePrefix(searchText);
+  const textCondition =
+    prefix === null ? buildSearchCondition(searchText) : buildReferenceCondition(prefix);
+  const condition = and(eq(bookingSearch.deliveryDate, date), hideFromIndex(textCondition));
+  return sql`${bookings.id} in (select booking_id from ${bookingSearch} where ${condition})`;
 }

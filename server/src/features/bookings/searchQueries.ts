@@ -1,13 +1,13 @@
-import {and, eq, gte, like, lte, sql, type SQL} from 'drizzle-orm';
+import {and, eq, gte, lte, sql, type SQL} from 'drizzle-orm';
 import {omit} from 'es-toolkit';
-import {getFirstRow, type Queryable} from '../../db/database.ts';
+import type {Queryable} from '../../db/database.ts';
 import {buildFilterCondition, buildIfSet} from './filterCondition.ts';
 import {buildCursorCondition, buildListOrder, type ListEntry} from './listOrder.ts';
 import type {BookingListQuery} from './listSchemas.ts';
-import {buildSearchCondition} from './searchCondition.ts';
+import {buildReferenceCondition} from './searchCondition.ts';
 import {bookings, bookingSearch, buildMonthStart} from './tables.ts';
 
-export type SearchQuery = BookingListQuery & {q: string};
+export type SearchQuery = BookingListQuery & {q: string; date: undefined};
 
 const SCANNED_ROW_COUNT = 4000;
 /** The length of `RB-` and one digit, as in `booking_search_ref_start_index`. */
@@ -30,18 +30,16 @@ export function buildBookingCondition(query: SearchQuery): SQL | undefined {
   );
 }
 
-function buildOrder(query: SearchQuery): SQL {
-  return sql.join(buildListOrder(bookingSearch, query), sql`, `);
+/** Matches the month that is `monthOffset` months before that of `date`. */
+export function buildMonthCondition(date: string, monthOffset: number): SQL {
+  return eq(
+    buildMonthStart(bookingSearch.deliveryDate),
+    sql`${buildMonthStart(date)} - make_interval(months => ${monthOffset})`,
+  );
 }
 
-/** Returns a replacement for `booking_search` that holds only its next rows in list order. */
-function buildScannedRows(query: SearchQuery): SQL {
-  return sql`(
-    select * from ${bookingSearch}
-    where ${buildRangeCondition(query) ?? sql`true`}
-    order by ${buildOrder(query)}
-    limit ${SCANNED_ROW_COUNT}
-  ) as ${bookingSearch}`;
+function buildOrder(query: SearchQuery): SQL {
+  return sql.join(buildListOrder(bookingSearch, query), sql`, `);
 }
 
 /** Returns the first `query.limit + 1` rows of `source` that meet `condition`, in list order. */
@@ -65,20 +63,33 @@ function selectEntries(
 }
 
 /** Tests the next SCANNED_ROW_COUNT rows in list order. */
-export function scanMatches(database: Queryable, query: SearchQuery): Promise<ListEntry[]> {
-  const condition = and(buildSearchCondition(query.q), buildBookingCondition(query));
-  return selectEntries(database, query, buildScannedRows(query), condition);
+export function scanMatches(
+  database: Queryable,
+  query: SearchQuery,
+  condition: SQL | undefined,
+): Promise<ListEntry[]> {
+  const nextRows = sql`(
+    select * from ${bookingSearch}
+    where ${buildRangeCondition(query) ?? sql`true`}
+    order by ${buildOrder(query)}
+    limit ${SCANNED_ROW_COUNT}
+  ) as ${bookingSearch}`;
+  return selectEntries(database, query, nextRows, and(condition, buildBookingCondition(query)));
 }
 
-/** Returns the oldest date that `scanMatches` reaches, or null if it has no rows to test. */
+/** Returns the date at which `scanMatches` stops, or null if it runs out of rows. */
 export async function getLastScannedDate(
   database: Queryable,
   query: SearchQuery,
 ): Promise<string | null> {
-  const rows = await database
-    .select({date: sql<string | null>`min(delivery_date)`})
-    .from(buildScannedRows(query));
-  return getFirstRow(rows).date;
+  const [row] = await database
+    .select({date: bookingSearch.deliveryDate})
+    .from(bookingSearch)
+    .where(buildRangeCondition(query))
+    .orderBy(buildOrder(query))
+    .offset(SCANNED_ROW_COUNT - 1)
+    .limit(1);
+  return row?.date ?? null;
 }
 
 /** Reads every match of `condition` from its index. OFFSET 0 keeps the planner from scanning in list order instead. */
@@ -96,19 +107,6 @@ export function lookUpMatches(
   return selectEntries(database, query, matchingRows);
 }
 
-/** Reads the matches of the month that is `monthOffset` months before that of `date`. */
-export function lookUpMonthMatches(
-  database: Queryable,
-  query: SearchQuery,
-  {date, monthOffset}: {date: string; monthOffset: number},
-): Promise<ListEntry[]> {
-  const isInMonth = eq(
-    buildMonthStart(bookingSearch.deliveryDate),
-    sql`${buildMonthStart(date)} - make_interval(months => ${monthOffset})`,
-  );
-  return lookUpMatches(database, query, and(buildSearchCondition(query.q), isInMonth));
-}
-
 /** A one-digit prefix matches a tenth of all bookings, so it has an index of its own, in list order. */
 export function findReferenceMatches(
   database: Queryable,
@@ -116,7 +114,7 @@ export function findReferenceMatches(
   prefix: string,
 ): Promise<ListEntry[]> {
   if (prefix.length > REF_START_LENGTH) {
-    return lookUpMatches(database, query, like(bookingSearch.ref, `${prefix}%`));
+    return lookUpMatches(database, query, buildReferenceCondition(prefix));
   }
   const hasPrefix = eq(sql`left(${bookingSearch.ref}, ${REF_START_LENGTH})`, prefix);
   const condition = and(hasPrefix, buildRangeCondition(query), buildBookingCondition(query));

@@ -6,13 +6,12 @@ import {requireRecord} from '../../http/commonErrors.ts';
 import {decodeCursor, toPage, type Page} from '../../http/pagination.ts';
 import {idSchema, nameSchema} from '../../http/schemas.ts';
 import {getOnlineThreshold} from '../../lib/presence.ts';
+import {TRIGRAM_LENGTH} from '../../lib/trigrams.ts';
 import {driverPresence} from '../drivers/tables.ts';
 import {vehicles} from '../vehicles/tables.ts';
 import type {Member} from './membership.ts';
 import type {Contact, ParticipantQuery} from './schemas.ts';
 import {participants} from './tables.ts';
-
-const TRIGRAM_LENGTH = 3;
 
 const sortKeySchema = z.tuple([nameSchema, idSchema]);
 

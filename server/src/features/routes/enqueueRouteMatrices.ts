@@ -7,7 +7,7 @@ import {getPathPoints, type RoutePlan} from './routePlan.ts';
 /** Optimise fixes the first and last stop, so a shorter route has only one order. */
 export const MIN_OPTIMISABLE_STOP_COUNT = 4;
 
-/** Queues the travel times that Optimise needs, with and without tolls, and the legs that removing a stop needs. */
+/** For each of `plans` that can be optimised, queues its bypass legs, and its matrices with and without tolls. */
 export function enqueueRouteMatrices(
   transaction: Transaction,
   {clock, jobQueue}: Pick<Dependencies, 'clock' | 'jobQueue'>,

@@ -1,5 +1,6 @@
 import {hash} from 'node:crypto';
 import {sql} from 'drizzle-orm';
+import {chunk} from 'es-toolkit';
 import {fromDrizzle, type PgBoss} from 'pg-boss';
 import {RoutingError, type RoutingOptions} from '../../adapters/routing/RoutingEngine.ts';
 import type {Queryable} from '../../db/database.ts';
@@ -13,11 +14,22 @@ import {toPointKey} from './pointKey.ts';
 const QUEUE_NAME = 'travel-matrix';
 /** The legs that replace one removed stop, or two in a row. */
 const BYPASS_STEPS = [2, 3];
+/** Other background routing waits for at most this many legs. */
+const LEG_CHUNK_SIZE = 10;
 
 interface TravelMatrixJob extends RoutingOptions {
   points: Coordinates[];
   /** True if `points` are a route's path. The job then stores its bypass legs too. */
   isPath?: boolean;
+}
+
+/** A matrix does not depend on the order of its points, but a path does. */
+function getJobKey({points, avoidTolls, isPath}: TravelMatrixJob): string {
+  const pointKeys = points.map(toPointKey);
+  return hash(
+    'sha256',
+    JSON.stringify([avoidTolls, isPath, isPath ? pointKeys : pointKeys.toSorted()]),
+  );
 }
 
 /**
@@ -37,7 +49,7 @@ export async function enqueueTravelMatrices(
     jobs.map(({points, avoidTolls, isPath, priority}) => ({
       data: {points: points.map(({lat, lng}) => ({lat, lng})), avoidTolls, isPath},
       priority,
-      singletonKey: hash('sha256', JSON.stringify([avoidTolls, isPath, points.map(toPointKey)])),
+      singletonKey: getJobKey({points, avoidTolls, isPath}),
     })),
     {db: fromDrizzle(database, sql)},
   );
@@ -56,7 +68,10 @@ async function runJob(
     await getTravelMatrix(dependencies, points, {avoidTolls, signal});
     if (isPath) {
       const pairs = BYPASS_STEPS.flatMap(step => listPointPairs(points, step));
-      await getLegResults(dependencies, pairs, {avoidTolls});
+      for (const pairChunk of chunk(pairs, LEG_CHUNK_SIZE)) {
+        signal.throwIfAborted();
+        await getLegResults(dependencies, pairChunk, {avoidTolls});
+      }
     }
   } catch (error) {
     const isPermanent = error instanceof RoutingError && error.code !== 'routing_unavailable';
