@@ -74,6 +74,17 @@ it('pages the matches of a name, most recent first', async () => {
   expect(secondPage).toMatchObject({items: [{name: 'Linh Nguyễn'}], nextCursor: null});
 });
 
+it('orders the matches of all participant types by recency', async () => {
+  await (await createDriverChat({name: 'Linh Tran'})).sendText('Hello');
+  server.clock.advanceMinutes(1);
+  const {id} = await insertCustomer({name: 'Linh Nguyễn'});
+  await sendAsAdmin(await openConversationAsAdmin('customer', id));
+
+  const response = await server.adminApi.get('/conversations').query({q: 'linh'});
+
+  expect(response.body.items).toMatchObject([{name: 'Linh Nguyễn'}, {name: 'Linh Tran'}]);
+});
+
 it('finds a conversation by a name that 3,000 customers have', async () => {
   await (await createDriverChat({name: 'Linh Nguyễn'})).sendText('Hello');
   await (await createDriverChat()).sendText('Hello');

@@ -3,27 +3,24 @@ import type {Queryable} from '../../db/database.ts';
 import {isAnyOf} from '../../db/isAnyOf.ts';
 import {buildInboxCondition, INBOX_ORDER, isCounterpart} from './inbox.ts';
 import {matchesName} from './participants.ts';
-import type {ParticipantQuery} from './schemas.ts';
+import {PARTICIPANT_TYPES, type ParticipantQuery, type ParticipantType} from './schemas.ts';
 import {conversations, participants} from './tables.ts';
 
 const MAX_RARE_NAME_MATCHES = 2000;
 
 type SearchQuery = ParticipantQuery & {q: string};
+type TypeQuery = SearchQuery & {participantType: ParticipantType};
 
 function listParticipantIds(
   database: Queryable,
   staffId: string,
-  {q, participantType}: SearchQuery,
+  {q, participantType}: TypeQuery,
 ): Promise<{id: string}[]> {
   return database
     .select({id: participants.id})
     .from(participants)
     .where(
-      and(
-        matchesName(q),
-        ne(participants.id, staffId),
-        participantType && eq(participants.type, participantType),
-      ),
+      and(matchesName(q), ne(participants.id, staffId), eq(participants.type, participantType)),
     )
     .limit(MAX_RARE_NAME_MATCHES + 1);
 }
@@ -42,11 +39,10 @@ function buildCommonNameSource(staffId: string, text: string): SQL {
   return sql`${conversations} join ${participants} on ${and(isCounterpart(staffId), matchesName(text))}`;
 }
 
-/** Returns the ids of the next `query.limit + 1` conversations whose other member's name contains `query.q`. */
-export async function searchConversations(
+async function searchParticipantType(
   database: Queryable,
   staffId: string,
-  query: SearchQuery,
+  query: TypeQuery,
 ): Promise<string[]> {
   const matches = await listParticipantIds(database, staffId, query);
   const source =
@@ -60,4 +56,22 @@ export async function searchConversations(
     .orderBy(...INBOX_ORDER)
     .limit(query.limit + 1);
   return rows.map(row => row.id);
+}
+
+/**
+ * Returns the ids of the next `query.limit + 1` conversations of each participant type whose other
+ * member's name contains `query.q`. A query of one type reads only that type's table.
+ */
+export async function searchConversations(
+  database: Queryable,
+  staffId: string,
+  query: SearchQuery,
+): Promise<string[]> {
+  const types = query.participantType ? [query.participantType] : PARTICIPANT_TYPES;
+  const idLists = await Promise.all(
+    types.map(participantType =>
+      searchParticipantType(database, staffId, {...query, participantType}),
+    ),
+  );
+  return idLists.flat();
 }
